@@ -1,0 +1,32 @@
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+const referenceTests = "\\.reference\\.test\\.ts$";
+
+/** Our libraries need no React Native, and run much faster without it. */
+const lib = {
+  displayName: "lib",
+  testEnvironment: "node",
+  roots: ["<rootDir>/src/lib", "<rootDir>/scripts"],
+  testPathIgnorePatterns: [referenceTests],
+  moduleNameMapper,
+  // fengari is transformed too, so that tests run the branch that phones run.
+  transformIgnorePatterns: ["/node_modules/(?!fengari/)"],
+};
+
+const phone = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/*.test.ts?(x)"],
+    testPathIgnorePatterns: ["<rootDir>/src/lib/", referenceTests],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native-mocks.js"],
+    moduleNameMapper,
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(fengari|@gorhom|@shopify|"),
+    ),
+  };
+};
+
+module.exports = { testTimeout: 30_000, projects: [lib, phone("ios"), phone("android")] };
