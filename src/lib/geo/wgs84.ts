@@ -1,0 +1,9 @@
+import { Geodesic } from "geographiclib-geodesic";
+import type { Coordinate } from "./coordinate";
+import type { Course } from "./sphere";
+
+/** Where a course ends on the WGS84 ellipsoid, as c:geo and GC Wizard compute it. */
+export function destinationOnWgs84(from: Coordinate, { distanceM, bearing }: Course): Coordinate {
+  const { lat2 = NaN, lon2 = NaN } = Geodesic.WGS84.Direct(from.lat, from.lon, bearing, distanceM);
+  return { lat: lat2, lon: lon2 };
+}
