@@ -1,0 +1,53 @@
+import fc from "fast-check";
+import { previewer, ringPlaceAt, shiftText, stepShift } from "./caesar";
+
+const latin = { alphabet: 26, keepBrackets: true };
+const finnish = { alphabet: 29, keepBrackets: true };
+
+test.each([
+  ["Kiven alla, 2 m!", 13, latin, "Xvira nyyn, 2 z!"],
+  ["Yö, café", 2, latin, "Aö, eché"],
+  ["Yo\u0308, cafe\u0301", 2, latin, "Aö, eché"],
+  ["Yo\u0308 Zå", 2, finnish, "Åb Äö"],
+  ["[Stage 1] nop [a [b] n] [n", 13, latin, "[Stage 1] abc [a [b] a] [a"],
+  ["[abc]", 1, { ...latin, keepBrackets: false }, "[bcd]"],
+  ["bcd", -27, latin, "abc"],
+])("%s shifted by %d", (text, shift, rules, result) => {
+  expect(shiftText(text, shift, rules)).toBe(result);
+});
+
+test.each([26, 29])("decoding undoes encoding with %d letters", (alphabet) => {
+  const awkward = fc.string({ unit: fc.constantFrom(..."aqzAZåäöÅÄÖéß[] 1\n🌲\u0308\u030a\u0301") });
+  const text = fc.oneof(awkward, fc.string({ unit: "grapheme" }));
+  fc.assert(
+    fc.property(
+      text,
+      fc.integer({ min: 1, max: alphabet - 1 }),
+      fc.boolean(),
+      (plain, shift, keepBrackets) => {
+        const rules = { alphabet, keepBrackets };
+        expect(shiftText(shiftText(plain, shift, rules), -shift, rules)).toBe(plain.normalize("NFC"));
+      },
+    ),
+    { seed: 13, numRuns: 500 },
+  );
+});
+
+test("stepping passes over the shift that changes nothing", () => {
+  expect([stepShift(25, 1, 26), stepShift(1, -1, 26), stepShift(25, 1, 29), stepShift(1, -1, 29)]).toEqual([
+    1, 25, 26, 28,
+  ]);
+});
+
+test("a preview opens as the whole result does, even when it ends inside brackets", () => {
+  expect(previewer("abc [long note] abc", 8, latin)(1)).toBe("bcd [lon…");
+  expect(previewer("abc", 3, latin)(1)).toBe("bcd");
+  expect(previewer("ab🌲", 3, latin)(1)).toBe("bc…");
+});
+
+test("only the letters that move have a place on the ring", () => {
+  const places = (rules) =>
+    [-1, 0, 1, 2, 3, 4, 5, 6, 7].map((offset) => ringPlaceAt("Bä [c]z", offset, rules) ?? "-");
+  expect(places(latin).join(" ")).toBe("- 1 - - - - - 25 -");
+  expect(places({ alphabet: 29, keepBrackets: false }).join(" ")).toBe("- 1 27 - - 2 - 25 -");
+});
