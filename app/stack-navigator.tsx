@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { FaultBoundary } from "@/src/components/ui/fault-boundary";
+import { IconButton } from "@/src/components/ui/icon-button";
+import type { StackRoutes } from "@/src/navigation/routes";
+import { TabNavigator } from "./tab-navigator";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function StackNavigator() {
+  return (
+    <Stack.Navigator
+      screenLayout={({ children }) => <FaultBoundary>{children}</FaultBoundary>}
+      screenOptions={({ navigation }) => ({
+        headerTitleAlign: "center",
+        headerTitleStyle: { fontSize: 17, fontWeight: "600" },
+        headerShadowVisible: false,
+        headerBackVisible: false,
+        headerLeft: () => (
+          <IconButton icon="chevron-back" size={26} label="Back" onPress={() => navigation.goBack()} />
+        ),
+      })}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+    </Stack.Navigator>
+  );
+}

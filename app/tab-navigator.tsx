@@ -1,0 +1,41 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FaultBoundary } from "@/src/components/ui/fault-boundary";
+import { Icon, type IconName } from "@/src/components/ui/icon";
+import type { TabRoutes } from "@/src/navigation/routes";
+import { useColors } from "@/src/theme/look";
+import { TAB_BAR_HEIGHT } from "@/src/theme/tokens";
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const withIcon = (selected: IconName, atRest: IconName): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => (
+    <Icon name={focused ? selected : atRest} size={24} tone={focused ? "accent" : "muted"} />
+  ),
+});
+
+// In order: Blog, Souvenirs, Cartridges, Tools, Settings.
+export function TabNavigator() {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenLayout={({ children }) => <FaultBoundary>{children}</FaultBoundary>}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: "below-icon",
+        // Five labels cannot grow. iOS shows a large one on a long press.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: "500", marginHorizontal: -4 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderTopWidth: 1, elevation: 0 },
+      }}
+    >
+      <Tabs.Screen
+        name="Settings"
+        getComponent={() => require("./tabs/settings").default}
+        options={withIcon("settings", "settings-outline")}
+      />
+    </Tabs.Navigator>
+  );
+}

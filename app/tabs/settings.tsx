@@ -1,0 +1,1 @@
+export { SettingsView as default } from "@/src/components/settings/settings-view";

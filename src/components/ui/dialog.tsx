@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardSafeView } from "@/src/services/keyboard";
+import { stylesFor } from "@/src/theme/look";
+import { corner, space, TARGET } from "@/src/theme/tokens";
+import { AppText } from "./app-text";
+import { Overlay } from "./overlay";
+
+interface DialogProps {
+  title: string;
+  onDismiss(): void;
+  /** A button beside the title. */
+  headAction?: ReactNode;
+  /** Scrolls. */
+  children?: ReactNode;
+  /** Buttons, which stay in view under the content. */
+  actions?: ReactNode;
+}
+
+/** A card over the app, low on the screen where a thumb reaches it. Shown while mounted. */
+export function Dialog({ title, onDismiss, ...card }: DialogProps) {
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <DialogCard title={title} {...card} />
+    </Overlay>
+  );
+}
+
+function DialogCard({ title, headAction, children, actions }: Omit<DialogProps, "onDismiss">) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardSafeView style={styles.backdrop}>
+      <View style={[styles.frame, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
+        <View style={styles.card}>
+          <View style={styles.head}>
+            <AppText role="heading" aria-level={2} variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            {headAction}
+          </View>
+          {children && (
+            <ScrollView
+              tabIndex={0}
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          )}
+          {actions && (
+            <ScrollView
+              style={styles.actionScroll}
+              contentContainerStyle={styles.actions}
+              keyboardShouldPersistTaps="handled"
+            >
+              {actions}
+            </ScrollView>
+          )}
+        </View>
+      </View>
+    </KeyboardSafeView>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { flex: 1, alignItems: "center", justifyContent: "flex-end", paddingHorizontal: space.md },
+  card: {
+    width: "100%",
+    maxWidth: 480,
+    flexShrink: 1,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  head: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  // Long text gives way first; a long list of buttons scrolls by itself.
+  actionScroll: { flexGrow: 0, flexShrink: 0, maxHeight: 340 },
+  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+}));

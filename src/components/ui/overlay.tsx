@@ -1,0 +1,66 @@
+import { useId, useLayoutEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { create } from "zustand";
+import { coveredProps, useLayerFocus } from "@/src/services/layer-focus";
+
+interface OverlayProps {
+  /** Its name for screen readers. */
+  label: string;
+  /** Android's back button, Escape, and VoiceOver's escape gesture. */
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+const useLayers = create<{ layers: ReadonlyMap<string, OverlayProps> }>(() => ({ layers: new Map() }));
+
+function changeLayers(change: (layers: Map<string, OverlayProps>) => unknown) {
+  const layers = new Map(useLayers.getState().layers);
+  change(layers);
+  useLayers.setState({ layers });
+}
+
+/**
+ * Shows its children over the whole app for as long as it is mounted, the newest on top.
+ * They render in `OverlayHost`: `useNavigation` works there, but a screen's own contexts do not reach them.
+ */
+export function Overlay(props: OverlayProps) {
+  const id = useId();
+  useLayoutEffect(() => changeLayers((layers) => layers.set(id, props)), [id, props]);
+  useLayoutEffect(() => () => changeLayers((layers) => layers.delete(id)), [id]);
+  return null;
+}
+
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const layers = [...useLayers((state) => state.layers)];
+  return (
+    <>
+      <View style={styles.app} collapsable={false} {...coveredProps(layers.length > 0)}>
+        {children}
+      </View>
+      {layers.map(([id, layer], index) => (
+        <Layer key={id} {...layer} onTop={index === layers.length - 1} />
+      ))}
+    </>
+  );
+}
+
+function Layer({ label, onDismiss, onTop, children }: OverlayProps & { onTop: boolean }) {
+  const layer = useRef<View>(null);
+  useLayerFocus(layer, onTop, onDismiss);
+  return (
+    <View
+      ref={layer}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      tabIndex={-1}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+      {...coveredProps(!onTop)}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

@@ -1,0 +1,17 @@
+import { setStringAsync } from "expo-clipboard";
+import type { Coordinate } from "@/src/lib/geo/coordinate";
+import { haptics } from "@/src/services/haptics";
+import { openInMaps } from "@/src/services/maps-link";
+import { toast } from "./notices.store";
+
+/** Copies, and says whether it worked. */
+export async function copyText(text: string): Promise<void> {
+  if (!(await setStringAsync(text).catch(() => false))) return toast("Could not copy", { tone: "danger" });
+  haptics.tap();
+  toast("Copied", { tone: "success" });
+}
+
+/** Opens the maps app, or says that there is none. */
+export function showInMaps(point: Coordinate, name?: string): void {
+  openInMaps(point, name).catch(() => toast("No maps app is installed", { tone: "danger" }));
+}

@@ -1,0 +1,22 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** For code that navigates from outside a screen. */
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how useNavigation learns our routes
+    interface RootParamList extends StackRoutes {}
+  }
+}

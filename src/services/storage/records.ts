@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+const PREFIX = "store/";
+
+/** `null` is a record that exists but could not be read. */
+type Records = { texts: Map<string, string | null>; listed: boolean };
+
+let records: Records | undefined;
+let loading: Promise<void> | undefined;
+
+async function readAll(): Promise<Records> {
+  const keys = await AsyncStorage.getAllKeys().catch(() => undefined);
+  const entries = (keys ?? [])
+    .filter((key) => key.startsWith(PREFIX))
+    // One by one, so that a record which cannot be read does not take the others with it.
+    .map(
+      async (key) => [key.slice(PREFIX.length), await AsyncStorage.getItem(key).catch(() => null)] as const,
+    );
+  return { texts: new Map(await Promise.all(entries)), listed: keys !== undefined };
+}
+
+/** Reads every store's record. The app waits for this once, so that no view ever sees a store that is still empty. */
+export function loadRecords(): Promise<void> {
+  return (loading ??= readAll().then((read) => void (records = read)));
+}
+
+/** Gives `read` the record's text: `undefined` if there is none, `null` if it cannot be read. Sync once loaded. */
+export function withRecord<T>(name: string, read: (text: string | null | undefined) => T): T | Promise<T> {
+  if (!records) return loadRecords().then(() => withRecord(name, read));
+  return read(records.listed ? records.texts.get(name) : null);
+}
+
+export const writeRecord = (name: string, text: string): Promise<void> =>
+  AsyncStorage.setItem(PREFIX + name, text);
+
+/** Keeps a damaged record under a name that nothing overwrites. */
+export const setRecordAside = (name: string, text: string): Promise<void> =>
+  AsyncStorage.setItem(`set-aside/${name}/${Date.now()}`, text);
