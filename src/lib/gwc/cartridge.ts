@@ -24,10 +24,10 @@ const lua51Signature = "\x1bLuaQ";
 
 /** Checks the container and reads its header. Throws `CartridgeError`. */
 export async function readCartridge(source: ByteSource): Promise<CartridgeFile> {
-  await checkSignature(source);
   if (source.size > largestFileMb * 1024 * 1024) {
-    throw new CartridgeError(`This cartridge is over the limit of ${largestFileMb} MB`);
+    throw new CartridgeError("This file is too large", `A cartridge can be at most ${largestFileMb} MB.`);
   }
+  await checkSignature(source);
 
   const { offsets, header } = await readFront(source);
   const chunk = await locateChunk(source, offsets.get(programId));
