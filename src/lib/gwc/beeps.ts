@@ -30,13 +30,14 @@ const samplesIn = (beep: Beep) => Math.round((beep.ms * sampleRate) / 1000);
 export function beepsToWav(beeps: readonly Beep[]): Uint8Array {
   const wav = new Uint8Array(beeps.reduce((size, beep) => size + samplesIn(beep), wavHeaderSize));
   writeWavHeader(wav);
+  const { min, round, sin } = Math;
   let start = wavHeaderSize;
   for (const beep of beeps) {
     const count = samplesIn(beep);
     const step = (2 * Math.PI * beep.hertz) / sampleRate;
     for (let index = 0; index < count; index++) {
-      const fade = Math.min(1, index / fadeSamples, (count - index) / fadeSamples);
-      wav[start + index] = silence + Math.round(amplitude * fade * Math.sin(step * index));
+      const fade = min(1, index / fadeSamples, (count - index) / fadeSamples);
+      wav[start + index] = silence + round(amplitude * fade * sin(step * index));
     }
     start += count;
   }
