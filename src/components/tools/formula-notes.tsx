@@ -1,0 +1,100 @@
+import { Text, View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Banner } from "@/src/components/ui/banner";
+import { Button } from "@/src/components/ui/button";
+import { Icon } from "@/src/components/ui/icon";
+import type { FormulaError, FormulaResult } from "@/src/lib/formula/formula.types";
+import type { Coordinate } from "@/src/lib/geo/coordinate";
+import { formatDmm } from "@/src/lib/geo/format";
+import { stylesFor } from "@/src/theme/look";
+import { wash } from "@/src/theme/palette";
+import { corner, MONOSPACE, space } from "@/src/theme/tokens";
+
+/** Characters shown on each side of an error's place. */
+const CONTEXT = 18;
+
+interface FormulaNotesProps {
+  /** The formula that gave the result. */
+  text: string;
+  result: FormulaResult<object>;
+  /** Adds a button that takes the carried point when the decimals overflow. */
+  onUseCarried?(point: Coordinate): void;
+}
+
+/** What the engine has to say: a quiet hint while the formula is unfinished, an error in its place, and notices. */
+export function FormulaNotes({ text, result, onUseCarried }: FormulaNotesProps) {
+  const styles = useStyles();
+  const error = result.ok || result.error.code === "empty" ? undefined : result.error;
+  if (!error && result.notices.length === 0) return null;
+  return (
+    <View style={styles.notes}>
+      {error?.unfinished && (
+        <AppText role="status" variant="detail" tone="muted">
+          {error.message}
+        </AppText>
+      )}
+      {error && !error.unfinished && <PlacedError text={text} error={error} onUseCarried={onUseCarried} />}
+      {result.notices.map(({ code, start, message }) => (
+        <Banner key={code + start} tone={code === "x-as-times" ? "accent" : "warning"} title={message} />
+      ))}
+    </View>
+  );
+}
+
+function PlacedError({
+  text,
+  error,
+  onUseCarried,
+}: Omit<FormulaNotesProps, "result"> & { error: FormulaError }) {
+  const styles = useStyles();
+  const { start, message, carried } = error;
+  const end = Math.min(error.end, start + 3 * CONTEXT);
+  const excerpt = (from: number, to: number) => text.slice(Math.max(0, from), to).replace(/\s+/g, " ");
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle-outline" tone="danger" />
+      <View style={styles.words}>
+        <AppText role="status" aria-live="polite" variant="label">
+          {message}
+        </AppText>
+        <AppText
+          variant="detail"
+          style={styles.excerpt}
+          aria-label={`The error is at ${excerpt(start, end)}`}
+          role="img"
+        >
+          {start > CONTEXT && "…"}
+          {excerpt(start - CONTEXT, start)}
+          <Text style={styles.place}>{excerpt(start, end)}</Text>
+          {excerpt(end, end + CONTEXT)}
+          {end + CONTEXT < text.length && "…"}
+        </AppText>
+        {carried && <AppText variant="small">Carried into the minutes, it is {formatDmm(carried)}.</AppText>}
+        {carried && onUseCarried && (
+          <Button
+            compact
+            kind="outline"
+            label="Use the carried point"
+            style={styles.offer}
+            onPress={() => onUseCarried(carried)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  notes: { gap: space.sm },
+  error: {
+    flexDirection: "row",
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corner.md,
+    backgroundColor: wash(colors.danger),
+  },
+  words: { flex: 1, gap: space.xs },
+  excerpt: { fontFamily: MONOSPACE },
+  place: { color: colors.danger, fontWeight: "700", textDecorationLine: "underline" },
+  offer: { alignSelf: "flex-start", backgroundColor: colors.card },
+}));
