@@ -1,0 +1,98 @@
+import { WORKING_RATE } from "./resampler";
+import { quantile } from "./series";
+
+const FRAME = 256;
+const FRAME_BITS = Math.log2(FRAME);
+const BIN_HZ = WORKING_RATE / FRAME;
+const LOWEST_BIN = Math.floor(200 / BIN_HZ);
+const HIGHEST_BIN = Math.ceil(3800 / BIN_HZ);
+const NEIGHBOUR_BINS = 10;
+
+/** Two real frames share one complex transform, so the finder takes this many samples at a time. */
+export const PITCH_BLOCK = 2 * FRAME;
+
+const COS = Float64Array.from({ length: FRAME }, (_, index) => Math.cos((2 * Math.PI * index) / FRAME));
+const SIN = Float64Array.from({ length: FRAME }, (_, index) => Math.sin((2 * Math.PI * index) / FRAME));
+const HANN = COS.map((cos) => 0.5 - 0.5 * cos);
+const BIT_REVERSED = Uint8Array.from({ length: FRAME }, (_, index) =>
+  parseInt([...index.toString(2).padStart(FRAME_BITS, "0")].reverse().join(""), 2),
+);
+
+/** A radix-2 FFT in place, of values given in bit-reversed order. */
+function transform(real: Float64Array, imaginary: Float64Array): void {
+  for (let half = 1; half < FRAME; half *= 2) {
+    const stride = 2 * half;
+    for (let offset = 0; offset < half; offset++) {
+      const cos = COS[(offset * FRAME) / stride]!;
+      const sin = SIN[(offset * FRAME) / stride]!;
+      for (let even = offset; even < FRAME; even += stride) {
+        const odd = even + half;
+        const oddReal = real[odd]!;
+        const oddImaginary = imaginary[odd]!;
+        const turnedReal = oddReal * cos + oddImaginary * sin;
+        const turnedImaginary = oddImaginary * cos - oddReal * sin;
+        const evenReal = real[even]!;
+        const evenImaginary = imaginary[even]!;
+        real[odd] = evenReal - turnedReal;
+        imaginary[odd] = evenImaginary - turnedImaginary;
+        real[even] = evenReal + turnedReal;
+        imaginary[even] = evenImaginary + turnedImaginary;
+      }
+    }
+  }
+}
+
+/**
+ * Averages spectra to find the tone that is being keyed. It looks at how much each frequency's level
+ * varies rather than at the level itself, so a louder but steady whine does not win.
+ */
+export class PitchFinder {
+  private readonly real = new Float64Array(FRAME);
+  private readonly imaginary = new Float64Array(FRAME);
+  private readonly levelSums = new Float64Array(HIGHEST_BIN + 2);
+  private readonly powerSums = new Float64Array(HIGHEST_BIN + 2);
+  private frames = 0;
+
+  addBlock(samples: Float32Array, start: number): void {
+    const { real, imaginary, levelSums, powerSums } = this;
+    for (let index = 0; index < FRAME; index++) {
+      const place = BIT_REVERSED[index]!;
+      const weight = HANN[index]!;
+      real[place] = samples[start + index]! * weight;
+      imaginary[place] = samples[start + FRAME + index]! * weight;
+    }
+    transform(real, imaginary);
+    const { sqrt } = Math;
+    for (let bin = 1; bin <= HIGHEST_BIN + 1; bin++) {
+      const re = real[bin]!;
+      const im = imaginary[bin]!;
+      const mirrorRe = real[FRAME - bin]!;
+      const mirrorIm = imaginary[FRAME - bin]!;
+      const first = (re + mirrorRe) * (re + mirrorRe) + (im - mirrorIm) * (im - mirrorIm);
+      const second = (re - mirrorRe) * (re - mirrorRe) + (im + mirrorIm) * (im + mirrorIm);
+      levelSums[bin]! += sqrt(first) + sqrt(second);
+      powerSums[bin]! += first + second;
+    }
+    this.frames += 2;
+  }
+
+  /** In hertz, or null while no frequency stands out from its neighbours by more than chance. */
+  pitch(): number | null {
+    const { frames } = this;
+    const swings = this.powerSums.map((power, bin) => power / frames - (this.levelSums[bin]! / frames) ** 2);
+    const beyondChance = 1.5 + 12 / Math.sqrt(frames) + 200 / frames ** 2;
+    let best: number | null = null;
+    for (let bin = LOWEST_BIN; bin <= HIGHEST_BIN; bin++) {
+      const swing = swings[bin]!;
+      if (!(swing > swings[bin - 1]! && swing >= swings[bin + 1]!)) continue;
+      if (best !== null && swing <= swings[best]!) continue;
+      const neighbours = swings.subarray(Math.max(1, bin - NEIGHBOUR_BINS), bin + NEIGHBOUR_BINS + 1);
+      if (swing > beyondChance * quantile(neighbours, 0.5)) best = bin;
+    }
+    if (best === null) return null;
+
+    const logSwing = (bin: number) => Math.log(Math.max(swings[bin]!, Number.MIN_VALUE));
+    const [below, peak, above] = [logSwing(best - 1), logSwing(best), logSwing(best + 1)];
+    return (best + (above - below) / (2 * (2 * peak - above - below))) * BIN_HZ;
+  }
+}

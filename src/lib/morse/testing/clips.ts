@@ -1,0 +1,91 @@
+import { CHARACTER_OF_CODE } from "../alphabet";
+
+const CODE_OF_CHARACTER = new Map([...CHARACTER_OF_CODE].map(([code, character]) => [character, code]));
+
+export function seededRandom(seed: number) {
+  let state = seed;
+  const uniform = () => {
+    state = (state + 0x9e3779b9) | 0;
+    let mixed = Math.imul(state ^ (state >>> 16), 0x21f0aaad);
+    mixed = Math.imul(mixed ^ (mixed >>> 15), 0x735a2d97);
+    return (((mixed ^ (mixed >>> 15)) >>> 0) + 0.5) / 2 ** 32;
+  };
+  const normal = () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
+  return { uniform, normal };
+}
+
+export interface ClipOptions {
+  wpm?: number;
+  pitchHz?: number;
+  sampleRate?: number;
+  amplitude?: number;
+  /** The tone's power over that of the white noise in 2,500 Hz. */
+  snrDb?: number;
+  leadS?: number;
+  tailS?: number;
+  /** Multiplies the gaps between letters and words (Farnsworth spacing). */
+  stretch?: number;
+  /** The standard deviation of every length, as a share of it. */
+  jitter?: number;
+  seed?: number;
+}
+
+export function morseClip(text: string, options: ClipOptions = {}): Float32Array {
+  const { wpm = 15, pitchHz = 700, sampleRate = 8000, amplitude = 0.1, snrDb = Infinity } = options;
+  const { leadS = 0.5, tailS = 0.5, stretch = 1, jitter = 0, seed = 1 } = options;
+  const random = seededRandom(seed);
+  const seconds = (units: number) => ((units * 1.2) / wpm) * (1 + jitter * random.normal());
+  const tones: [number, number][] = [];
+  let time = leadS;
+  let gapUnits = 0;
+  for (const character of text) {
+    for (const sign of CODE_OF_CHARACTER.get(character) ?? "") {
+      const start = time + seconds(gapUnits);
+      time = start + seconds(sign === "." ? 1 : 3);
+      tones.push([Math.round(start * sampleRate), Math.round(time * sampleRate)]);
+      gapUnits = 1;
+    }
+    gapUnits = (character === " " ? 7 : 3) * stretch;
+  }
+
+  const samples = new Float32Array(Math.round((time + tailS) * sampleRate));
+  const rampSamples = 0.004 * sampleRate;
+  for (const [start, end] of tones) {
+    for (let index = start; index < end; index++) {
+      const ramp = Math.min(1, (index - start) / rampSamples, (end - index) / rampSamples);
+      samples[index] = amplitude * ramp * Math.sin((2 * Math.PI * pitchHz * index) / sampleRate);
+    }
+  }
+  const noise = Math.sqrt((amplitude ** 2 / 2 / 10 ** (snrDb / 10)) * (sampleRate / 2 / 2500));
+  return noise > 0 ? samples.map((sample) => sample + noise * random.normal()) : samples;
+}
+
+export const toPcm16 = (samples: Float32Array) =>
+  Buffer.from(Int16Array.from(samples, (sample) => Math.max(-1, Math.min(1, sample)) * 0x7fff).buffer);
+
+export function riffChunk(tag: string, body: Buffer, size = body.length) {
+  const head = Buffer.from(`${tag}size`);
+  head.writeUInt32LE(size, 4);
+  return Buffer.concat([head, body, Buffer.alloc(body.length % 2)]);
+}
+
+export function formatChunk(
+  { encoding = 1, channels = 1, sampleRate = 8000, bits = 16 },
+  extensible = false,
+) {
+  const body = Buffer.alloc(extensible ? 40 : 16);
+  body.writeUInt16LE(extensible ? 0xfffe : encoding, 0);
+  body.writeUInt16LE(channels, 2);
+  body.writeUInt32LE(sampleRate, 4);
+  body.writeUInt32LE((sampleRate * channels * bits) / 8, 8);
+  body.writeUInt16LE((channels * bits) / 8, 12);
+  body.writeUInt16LE(bits, 14);
+  if (extensible) body.writeUInt16LE(encoding, 24);
+  return riffChunk("fmt ", body);
+}
+
+export const wavOfChunks = (...chunks: Buffer[]) =>
+  riffChunk("RIFF", Buffer.concat([Buffer.from("WAVE"), ...chunks]));
+
+export const wavFile = (samples: Float32Array, sampleRate = 8000) =>
+  wavOfChunks(formatChunk({ sampleRate }), riffChunk("data", toPcm16(samples)));
