@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { FaultBoundary } from "@/src/components/ui/fault-boundary";
 import { IconButton } from "@/src/components/ui/icon-button";
 import type { StackRoutes } from "@/src/navigation/routes";
+import { toolRoute, TOOLS } from "@/src/navigation/tool-list";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -21,6 +22,14 @@ export function StackNavigator() {
       })}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen
+        name="ToolsOverGame"
+        getComponent={() => require("./tools-over-game").default}
+        options={{ title: "Tools" }}
+      />
+      {TOOLS.map(({ id, title, screen }) => (
+        <Stack.Screen key={id} name={toolRoute(id)} getComponent={screen} options={{ title }} />
+      ))}
     </Stack.Navigator>
   );
 }

@@ -32,6 +32,11 @@ export function TabNavigator() {
       }}
     >
       <Tabs.Screen
+        name="Tools"
+        getComponent={() => require("./tabs/tools").default}
+        options={withIcon("construct", "construct-outline")}
+      />
+      <Tabs.Screen
         name="Settings"
         getComponent={() => require("./tabs/settings").default}
         options={withIcon("settings", "settings-outline")}

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import type { StackRoutes } from "./routes";
+import { toolRoute, TOOLS } from "./tool-list";
 
 export const appLinks: LinkingOptions<StackRoutes> = {
   prefixes: [createURL("/")],
@@ -8,8 +9,11 @@ export const appLinks: LinkingOptions<StackRoutes> = {
     // A screen opened by its link still has the tabs to go back to.
     initialRouteName: "Tabs",
     screens: {
+      ...Object.fromEntries(TOOLS.map(({ id }) => [toolRoute(id), toolRoute(id)])),
+      ToolsOverGame: "tools/over-game",
       Tabs: {
         screens: {
+          Tools: "tools",
           Settings: "settings",
         },
       },

@@ -1,12 +1,16 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ToolRoutes } from "./tool-list";
 
 export type TabRoutes = {
+  Tools: undefined;
   Settings: undefined;
 };
 
-export type StackRoutes = {
+export type StackRoutes = ToolRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** The tools hub above the play screen, so that Back returns to the game. */
+  ToolsOverGame: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

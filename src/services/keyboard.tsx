@@ -1,4 +1,5 @@
-import type { ScrollViewProps, ViewProps } from "react-native";
+import type { RefCallback } from "react";
+import type { ScrollView, ScrollViewProps, ViewProps } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 export { KeyboardProvider } from "react-native-keyboard-controller";
@@ -6,8 +7,10 @@ export { KeyboardProvider } from "react-native-keyboard-controller";
 /** Room for the hint or error under a field. */
 const NOTE_HEIGHT = 56;
 
+export type ScrollProps = ScrollViewProps & { ref?: RefCallback<ScrollView> };
+
 /** Scrolls the focused field clear of the keyboard. */
-export const KeyboardSafeScroll = (props: ScrollViewProps) => (
+export const KeyboardSafeScroll = (props: ScrollProps) => (
   <KeyboardAwareScrollView bottomOffset={NOTE_HEIGHT} {...props} />
 );
 

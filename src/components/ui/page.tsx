@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ScrollViewProps } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { KeyboardSafeScroll } from "@/src/services/keyboard";
+import { KeyboardSafeScroll, type ScrollProps } from "@/src/services/keyboard";
 import { MAX_CONTENT_WIDTH, space, TARGET } from "@/src/theme/tokens";
 import { AppText } from "./app-text";
 
@@ -29,7 +29,7 @@ export function TabPage({ title, action, children }: TabPageProps) {
 }
 
 /** Scrolling content inside the gutter, which keeps the focused field above the keyboard. */
-export function ScrollPage({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScrollPage({ contentContainerStyle, ...props }: ScrollProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardSafeScroll

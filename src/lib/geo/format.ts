@@ -29,6 +29,10 @@ function decimalDegrees(degrees: number) {
 export const formatDd = ({ lat, lon }: Coordinate): string =>
   `${decimalDegrees(lat)}, ${decimalDegrees(lon)}`;
 
+/** Decimal degrees that lose nothing of a computed point, for handing it to another tool. */
+export const formatExact = ({ lat, lon }: Coordinate): string =>
+  [lat, lon].map((degrees) => degrees.toFixed(12).replace(/(\.\d+?)0+$/, "$1")).join(", ");
+
 /** `N 61° 29.850 E 023° 45.600` */
 export const formatDmm = (point: Coordinate): string =>
   withLetters(point, 60_000, (rest) => `${pad(Math.floor(rest / 1000), 2)}.${pad(rest % 1000, 3)}`);

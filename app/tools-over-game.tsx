@@ -1,0 +1,1 @@
+export { ToolsHub as default } from "@/src/components/tools/tools-hub";

@@ -1,0 +1,1 @@
+export { ConverterView as default } from "@/src/components/tools/converter/converter-view";

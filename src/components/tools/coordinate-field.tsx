@@ -1,0 +1,101 @@
+import { getStringAsync } from "expo-clipboard";
+import { useState } from "react";
+import { ActivityIndicator, Platform, StyleSheet } from "react-native";
+import { Field } from "@/src/components/ui/field";
+import { IconButton } from "@/src/components/ui/icon-button";
+import { toast } from "@/src/features/notices/notices.store";
+import { formatDmm } from "@/src/lib/geo/format";
+import { parseCoordinate } from "@/src/lib/geo/parse-coordinate";
+import { currentPosition } from "@/src/services/location/position";
+import { useColors } from "@/src/theme/look";
+import { TARGET } from "@/src/theme/tokens";
+import { readingNote } from "./reading-note";
+
+/** Digits, marks and letters on one keyboard. On Android, the password layout is the one with a row of digits. */
+export const MIXED_KEYBOARD = Platform.select({
+  ios: "numbers-and-punctuation",
+  android: "visible-password",
+  default: "default",
+} as const);
+
+interface CoordinateFieldProps {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+/** Takes a coordinate in any spelling and shows how it was read. Read its text with `parseCoordinate`. */
+export function CoordinateField({ label, value, onChangeText }: CoordinateFieldProps) {
+  const colors = useColors();
+  const [locating, setLocating] = useState(false);
+  const [fix, setFix] = useState<{ text: string; accuracyM?: number }>();
+  const reading = parseCoordinate(value);
+  const note = readingNote(value, reading);
+
+  function fill(text: string, notice: string) {
+    onChangeText(text);
+    if (value.trim() !== "" && value !== text)
+      toast(notice, { action: { label: "Undo", onPress: () => onChangeText(value) } });
+  }
+
+  async function paste() {
+    const text = (await getStringAsync().catch(() => "")).trim();
+    if (text) fill(text, "Pasted");
+    else toast("Nothing to paste. Copy a coordinate first");
+  }
+
+  function locate() {
+    setLocating(true);
+    void currentPosition()
+      .then(
+        (position) => {
+          setFix({ text: formatDmm(position), accuracyM: position.accuracyM });
+          fill(formatDmm(position), "Position filled in");
+        },
+        (failure: Error) => toast(failure.message, { tone: "danger" }),
+      )
+      .finally(() => setLocating(false));
+  }
+
+  function hintOf() {
+    if (locating) return "Finding your position…";
+    if (reading.status !== "ok") return note.hint;
+    if (fix?.text === value && fix.accuracyM) return `Your position, to about ${Math.ceil(fix.accuracyM)} m`;
+    const source = reading.notation === "DMM" ? "" : ` (from ${reading.notation})`;
+    return `Read as ${formatDmm(reading.coordinate)}${source}`;
+  }
+
+  return (
+    <Field
+      label={label}
+      // A one-line field would drop a line break and join the numbers round it.
+      value={value.replace(/\r?\n/g, " ")}
+      onChangeText={onChangeText}
+      placeholder="Coordinates or a map link"
+      keyboardType={MIXED_KEYBOARD}
+      autoComplete="off"
+      returnKeyType="done"
+      hint={hintOf()}
+      error={locating ? undefined : note.error}
+      style={styles.input}
+      trailing={
+        <>
+          <IconButton
+            icon="clipboard-outline"
+            size={20}
+            tone="accent"
+            label="Paste"
+            onPress={() => void paste()}
+          />
+          {locating ? (
+            <ActivityIndicator aria-label="Finding your position" color={colors.accent} style={styles.wait} />
+          ) : (
+            <IconButton icon="locate-outline" tone="accent" label="Use my position" onPress={locate} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { paddingRight: 0 }, wait: { width: TARGET } });

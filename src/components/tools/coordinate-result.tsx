@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/src/components/ui/button";
+import { Group } from "@/src/components/ui/group";
+import { showInMaps } from "@/src/features/notices/notices.actions";
+import type { Coordinate } from "@/src/lib/geo/coordinate";
+import { formatDd, formatDmm, formatDms } from "@/src/lib/geo/format";
+import { space } from "@/src/theme/tokens";
+import { ResultRow } from "./result-area";
+import { SendToDialog } from "./send-to-dialog";
+
+interface CoordinateResultProps {
+  coordinate: Coordinate;
+  /** The pin's label in the maps app. */
+  name?: string;
+  /** Called before "Send to" opens another tool. */
+  onLeave?(): void;
+  /** Rows that stand right under the main answer. */
+  children?: ReactNode;
+}
+
+/** The result panel: the three formats with Copy, Open in Maps and Send to. In a tool it goes inside `ResultArea`. */
+export function CoordinateResult({ coordinate, name, onLeave, children }: CoordinateResultProps) {
+  const [sending, setSending] = useState(false);
+  return (
+    <View style={styles.panel}>
+      <Group>
+        <ResultRow main label="DMM" value={formatDmm(coordinate)} />
+        {children}
+        <ResultRow label="DD" value={formatDd(coordinate)} />
+        <ResultRow label="DMS" value={formatDms(coordinate)} />
+      </Group>
+      <View style={styles.actions}>
+        <Button
+          label="Open in Maps"
+          icon="map-outline"
+          style={styles.action}
+          onPress={() => showInMaps(coordinate, name)}
+        />
+        <Button
+          label="Send to"
+          icon="arrow-redo-outline"
+          kind="outline"
+          style={styles.action}
+          onPress={() => setSending(true)}
+        />
+      </View>
+      {sending && (
+        <SendToDialog coordinate={coordinate} onDismiss={() => setSending(false)} onLeave={onLeave} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,99 @@
+import { useEffect, useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { CopyButton } from "@/src/components/ui/copy-button";
+import { Icon } from "@/src/components/ui/icon";
+import { announce } from "@/src/services/announce";
+import { stylesFor } from "@/src/theme/look";
+import { corner, space } from "@/src/theme/tokens";
+
+const QUIET_MS = 1000;
+const LONGEST_ANNOUNCEMENT = 200;
+
+/** Says a result once it has stopped changing, and not the one that the screen opened with. */
+function useAnnounced(words: string | undefined) {
+  const said = useRef(words);
+  useEffect(() => {
+    if (words === said.current) return;
+    const timer = setTimeout(() => {
+      said.current = words;
+      if (words) announce(words.slice(0, LONGEST_ANNOUNCEMENT));
+    }, QUIET_MS);
+    return () => clearTimeout(timer);
+  }, [words]);
+}
+
+interface ResultAreaProps {
+  /** The result in a few words, for screen readers. */
+  spoken?: string;
+  /** What to do next. Shown while there are no children. */
+  hint?: string;
+  /** A cause that belongs to no single field. Shown in place of the hint. */
+  error?: string;
+  children?: ReactNode;
+}
+
+/** Where a tool's live result stands. A screen has one. */
+export function ResultArea({ spoken, hint, error, children }: ResultAreaProps) {
+  const styles = useStyles();
+  useAnnounced(error ?? spoken);
+  const note = error ?? (children ? undefined : hint);
+  return (
+    <View testID="result" style={styles.area}>
+      {!!note && (
+        <View style={[styles.note, !!error && styles.error]}>
+          {!!error && <Icon name="alert-circle" tone="danger" />}
+          <AppText variant="detail" tone={error ? "danger" : "muted"} style={styles.noteText}>
+            {note}
+          </AppText>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+interface ResultRowProps {
+  label: string;
+  value: string;
+  /** The main answer is set larger. */
+  main?: boolean;
+  /** What Copy takes, if not the value. */
+  copy?: string;
+}
+
+/** One answer with its Copy button, as a row of a `Group`. */
+export function ResultRow({ label, value, main, copy = value }: ResultRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <AppText variant="meta" tone="muted">
+          {label}
+        </AppText>
+        <AppText selectable tabular variant={main ? "heading" : "row"}>
+          {value}
+        </AppText>
+      </View>
+      <CopyButton text={copy} subject={label} />
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  area: { gap: space.md },
+  note: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    padding: space.lg,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.outline,
+    borderRadius: corner.md,
+  },
+  error: { borderStyle: "solid", borderColor: colors.danger },
+  noteText: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: space.md, paddingVertical: space.xs },
+  words: { flex: 1, paddingVertical: 2 },
+}));
