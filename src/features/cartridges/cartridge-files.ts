@@ -1,0 +1,56 @@
+import { QueryClient, queryOptions } from "@tanstack/react-query";
+import { readCartridge } from "@/src/lib/gwc/cartridge";
+import type { Medium } from "@/src/lib/gwc/media";
+import type { GameProgram, MediaId } from "@/src/lib/wherigo/game.types";
+import { files } from "@/src/services/files/files";
+import { type Cartridge, findCartridge } from "./cartridges.store";
+
+export interface LoadedMedia extends Pick<Medium, "kind" | "format"> {
+  uri: string;
+}
+
+export const cartridgeFolder = (id: string) => `cartridges/${id}`;
+export const savesFolder = (id: string) => `${cartridgeFolder(id)}/saves`;
+/** The .gwc, and the media taken out of it so far. */
+export const revisionFolder = ({ id, revision }: Cartridge) => `${cartridgeFolder(id)}/${revision}`;
+export const gwcName = (cartridge: Cartridge) => `${revisionFolder(cartridge)}/cartridge.gwc`;
+
+/** A revision's files never change. This is apart from the server cache, which is stored at every change. */
+export const fileCache = new QueryClient({
+  defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity, retry: false, networkMode: "always" } },
+});
+
+async function openGwc(cartridge: Cartridge | undefined) {
+  const source = cartridge && (await files.open(gwcName(cartridge)));
+  if (!source) throw new Error("The cartridge's file is missing. Import it again.");
+  return { ...(await readCartridge(source)), size: source.size };
+}
+
+export const gwcQuery = (cartridge: Cartridge | undefined) =>
+  queryOptions({ queryKey: [cartridge?.revision, "gwc"], queryFn: () => openGwc(cartridge) });
+
+async function extractMedia(cartridge: Cartridge | undefined, id: MediaId): Promise<LoadedMedia | null> {
+  const medium = await (await fileCache.fetchQuery(gwcQuery(cartridge))).openMedia(id);
+  if (!cartridge || !medium) return null;
+  const name = `${revisionFolder(cartridge)}/${id}.${medium.format}`;
+  if (!(await files.open(name))) await files.copyIn(name, medium.content);
+  const uri = await files.uri(name);
+  return uri ? { uri, kind: medium.kind, format: medium.format } : null;
+}
+
+export const mediaQuery = (cartridge: Cartridge | undefined, id: MediaId | undefined) =>
+  queryOptions({
+    queryKey: [cartridge?.revision, "media", id],
+    queryFn: () => (id === undefined ? null : extractMedia(cartridge, id)),
+  });
+
+/** Rejects, with a message for the user, if the file is missing or damaged. */
+export async function loadProgram(cartridgeId: string): Promise<GameProgram> {
+  return (await fileCache.fetchQuery(gwcQuery(findCartridge(cartridgeId)))).readProgram();
+}
+
+/** Takes a medium out of the .gwc on first use. Unset if it is absent or cannot be had; never rejects. */
+export async function loadMedia(cartridgeId: string, mediaId: MediaId): Promise<LoadedMedia | undefined> {
+  const query = mediaQuery(findCartridge(cartridgeId), mediaId);
+  return (await fileCache.fetchQuery(query).catch(() => null)) ?? undefined;
+}
