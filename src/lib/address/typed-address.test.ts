@@ -1,0 +1,29 @@
+import { readBlogAddress, readCalendarAddress } from "./typed-address";
+
+test.each([
+  ["example.org", "https://example.org"],
+  ["\u00a0Example.ORG/blogi/ \n", "https://example.org/blogi"],
+  ["HTTP://example.org:8080", "http://example.org:8080"],
+  ["example.org:8443/", "https://example.org:8443"],
+  ["localhost:8080", "http://localhost:8080"],
+  ["https://example.org/?rest_route=/wp/v2/posts#top", "https://example.org"],
+  ["https://example.org/index.php", "https://example.org"],
+  ["https://example.org/wp-json/wp/v2/posts", "https://example.org/wp-json/wp/v2"],
+  ["  ", ""],
+])("reads the blog address %j", (typed, address) => expect(readBlogAddress(typed)).toEqual({ address }));
+
+test.each([
+  ["my blog.org", "spaces"],
+  ["ftp://example.org", "ftp:"],
+  ["javascript:alert(1)", "javascript:"],
+  ["example", "not a web address"],
+  ["example,org", "not a web address"],
+  ["https://", "not a web address"],
+  ["anna@example.org", "before @"],
+])("names what is wrong with %j", (typed, words) => expect(readBlogAddress(typed).problem).toContain(words));
+
+test("a calendar address keeps its query, and may be webcal", () => {
+  expect(readCalendarAddress(" WEBCAL://example.org/events/?ical=1")).toEqual({
+    address: "https://example.org/events/?ical=1",
+  });
+});

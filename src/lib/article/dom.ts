@@ -1,0 +1,63 @@
+import type { ChildNode, Element } from "domhandler";
+import { parseDocument } from "htmlparser2";
+
+/** Elements whose content is not for reading. */
+const unread = new Set(
+  "script style noscript template head title svg canvas select textarea noembed noframes".split(" "),
+);
+const unreadClass = /(?:^|\s)(?:screen-reader-text|more-link|jetpack-slideshow-noscript)(?:\s|$)/;
+const inline = new Set(
+  "a abbr b bdi big cite code del dfn em font i ins kbd mark q s samp small span strike strong sub sup time tt u var wbr".split(
+    " ",
+  ),
+);
+
+export const parse = (html: string): ChildNode[] => parseDocument(html).children;
+
+export const isElement = (node: ChildNode): node is Element => "attribs" in node;
+
+export const isUnread = ({ name, attribs }: Element) =>
+  unread.has(name) || (attribs.class !== undefined && unreadClass.test(attribs.class));
+
+/** A test for any of the class names, which may be patterns. */
+export function hasClass(...names: string[]) {
+  const pattern = new RegExp(`(?:^|\\s)(?:${names.join("|")})(?:\\s|$)`);
+  return ({ attribs }: Element) => attribs.class !== undefined && pattern.test(attribs.class);
+}
+
+/** The matching elements in document order, without looking inside them. No recursion, so any depth is safe. */
+export function findAll(nodes: ChildNode[], matches: (element: Element) => boolean): Element[] {
+  const found: Element[] = [];
+  const pending = nodes.slice().reverse();
+  for (let node = pending.pop(); node; node = pending.pop()) {
+    if (!isElement(node) || isUnread(node)) continue;
+    if (matches(node)) found.push(node);
+    else for (let child = node.lastChild; child; child = child.prev) pending.push(child);
+  }
+  return found;
+}
+
+/** The readable text on one line. Blocks are kept apart, and `Geo<b>cache</b>` stays one word. */
+export function textOf(nodes: ChildNode[]): string {
+  let text = "";
+  const pending: (ChildNode | " ")[] = nodes.slice().reverse();
+  for (let node = pending.pop(); node; node = pending.pop()) {
+    if (node === " ") text += node;
+    else if (node.nodeType === 3) text += node.data;
+    else if (isElement(node) && !isUnread(node)) {
+      if (!inline.has(node.name)) {
+        text += " ";
+        pending.push(" ");
+      }
+      for (let child = node.lastChild; child; child = child.prev) pending.push(child);
+    }
+  }
+  return text.replace(/\s{2,}|[^\S ]/g, " ").trim();
+}
+
+export const plainText = (html: string) => textOf(parse(html));
+
+const escapes: Record<string, string> = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;" };
+
+/** Safe as text, and as an attribute value in double quotes. */
+export const escapeHtml = (text: string) => text.replace(/[&<>"]/g, (character) => escapes[character] ?? "");

@@ -1,0 +1,143 @@
+import type { ChildNode, Element } from "domhandler";
+import * as v from "valibot";
+import type { Picture } from "./article.types";
+import { findAll, hasClass, isElement, isUnread, plainText, textOf } from "./dom";
+import { isPictureFile, mediaUrl, pictureUrl } from "./urls";
+
+/** A picture, with the copy to show in the article and the size of that copy if the post states it. */
+export type ShownPicture = { picture: Picture; src: string; width?: number; height?: number };
+
+const columnWidth = 1000;
+const thumbnailWidth = 300;
+
+export const isImage = ({ name }: Element) => name === "img";
+export const isEmoji = hasClass("wp-smiley", "emoji");
+export const isGallery = hasClass(
+  "gallery",
+  "wp-block-gallery",
+  "tiled-gallery",
+  "wp-block-jetpack-tiled-gallery",
+  "wp-block-jetpack-slideshow",
+  "jetpack-slideshow",
+);
+const hasCaptionClass = hasClass("wp-caption-text", "gallery-caption", "tiled-gallery-caption");
+export const isCaption = (element: Element) => element.name === "figcaption" || hasCaptionClass(element);
+const hasItemClass = hasClass("gallery-item", "tiled-gallery-item", "wp-caption");
+export const isFigure = (element: Element) => element.name === "figure" || hasItemClass(element);
+
+export const captionOf = (figure: Element) =>
+  textOf(figure.children.filter((child) => isElement(child) && isCaption(child))) || undefined;
+
+/** Narrowest first. An address may itself hold commas, as Jetpack's `resize=300,200` does. */
+function copiesIn(srcset: string | undefined) {
+  const copies: { url: string; width: number }[] = [];
+  const words = srcset?.replace(/(\s\d+w),/g, "$1 ").split(/\s+/) ?? [];
+  for (let index = 1; index < words.length; index++) {
+    const size = words[index] ?? "";
+    if (/^\d+w$/.test(size)) copies.push({ url: words[index - 1] ?? "", width: parseInt(size, 10) });
+  }
+  return copies.sort((a, b) => a.width - b.width);
+}
+
+/** WordPress names a resized copy `photo-150x150.jpg`, and its image service takes `?w=604`. */
+const withoutResizing = (url: string) =>
+  url.startsWith("data:")
+    ? url
+    : url.replace(/-\d+x\d+(?=\.\w+(?:\?|$))/, "").replace(/\?(?:w|h|resize|fit)=.*/, "");
+
+function wrappingLink({ parent }: Element) {
+  // A picture element or a span may stand between the two.
+  const link = [parent, parent?.parent].find((node) => node && "name" in node && node.name === "a");
+  return link && "attribs" in link ? link.attribs.href : undefined;
+}
+
+export function readPicture(
+  image: Element,
+  base: string,
+  caption?: string,
+  wantedWidth = columnWidth,
+): ShownPicture | undefined {
+  const { attribs } = image;
+  // Lazy-loading plugins leave a placeholder in `src` and `srcset`.
+  const lazy = attribs["data-src"] ?? attribs["data-lazy-src"] ?? attribs["data-original"];
+  const copies = copiesIn(lazy ? (attribs["data-srcset"] ?? attribs["data-lazy-srcset"]) : attribs.srcset);
+  const widest = mediaUrl(copies.at(-1)?.url, base);
+  const stated = pictureUrl(lazy ?? attribs.src, base) ?? widest;
+  const width = Number(attribs.width) || undefined;
+  const height = Number(attribs.height) || undefined;
+  const isTrackingPixel = width === 1 && height === 1;
+  if (!stated || isTrackingPixel) return undefined;
+
+  const linked = mediaUrl(wrappingLink(image), base);
+  const uri =
+    (linked && isPictureFile(linked) ? linked : undefined) ??
+    mediaUrl(attribs["data-orig-file"] ?? attribs["data-url"], base) ??
+    widest ??
+    withoutResizing(stated);
+  const fitting = copies.find((copy) => copy.width >= Math.min(wantedWidth, (width ?? wantedWidth) * 3));
+  const jetpackCaption = attribs["data-image-caption"];
+  return {
+    picture: {
+      uri,
+      fallbackUri: uri === stated ? undefined : stated,
+      caption: caption ?? (jetpackCaption ? plainText(jetpackCaption) : undefined),
+      alt: attribs.alt?.trim() || undefined,
+    },
+    // Without a stated width, a copy of another size would change how large the picture is drawn.
+    src: ((width || wantedWidth < columnWidth) && mediaUrl(fitting?.url, base)) || stated,
+    width,
+    height,
+  };
+}
+
+const slideList = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.array(v.object({ src: v.string(), alt: v.nullish(v.string()), caption: v.nullish(v.string()) })),
+);
+
+/** Jetpack's classic slideshow has no images, only JSON for its script. */
+function slidesOf({ attribs }: Element, base: string): ShownPicture[] {
+  const slides = v.safeParse(slideList, attribs["data-gallery"]);
+  return (slides.success ? slides.output : []).flatMap(({ src, alt, caption }) => {
+    const uri = mediaUrl(src, base);
+    const picture = { caption: plainText(caption ?? "") || undefined, alt: alt || undefined };
+    return uri ? [{ picture: { uri, ...picture }, src: uri }] : [];
+  });
+}
+
+/** A gallery's pictures, and whatever else it holds, such as a caption for the whole. */
+export function readGallery(gallery: Element, base: string) {
+  const pictures = "data-gallery" in gallery.attribs ? slidesOf(gallery, base) : [];
+  const rest: ChildNode[] = [];
+  const pending = gallery.children.slice().reverse();
+  for (let node = pending.pop(); node; node = pending.pop()) {
+    if (!isElement(node)) {
+      if (node.nodeType === 3 && node.data.trim()) rest.push(node);
+    } else if (isUnread(node)) {
+      continue;
+    } else if (isImage(node) || (isFigure(node) && !isGallery(node))) {
+      const images = findAll([node], (element) => isImage(element) && !isEmoji(element));
+      // A tile's second image is a grey copy of its first.
+      for (const image of hasItemClass(node) ? images.slice(0, 1) : images) {
+        const shown = readPicture(image, base, captionOf(node), thumbnailWidth);
+        if (shown) pictures.push(shown);
+      }
+      if (images.length === 0) rest.push(node);
+    } else if (isCaption(node) || node.name === "video" || node.name === "iframe") {
+      rest.push(node);
+    } else {
+      for (let child = node.lastChild; child; child = child.prev) pending.push(child);
+    }
+  }
+  return { pictures, rest };
+}
+
+/** A post's first picture that is worth showing on its card. */
+export function firstPicture(nodes: ChildNode[], base: string): string | undefined {
+  for (const image of findAll(nodes, isImage)) {
+    const shown = isEmoji(image) ? undefined : readPicture(image, base);
+    if (shown && !shown.src.startsWith("data:")) return shown.src;
+  }
+  return undefined;
+}
