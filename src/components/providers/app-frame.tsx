@@ -1,4 +1,5 @@
 import { NavigationContainer, type Theme } from "@react-navigation/native";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
@@ -9,6 +10,7 @@ import { appLinks } from "@/src/navigation/links";
 import { navigationRef } from "@/src/navigation/routes";
 import { GestureRoot } from "@/src/services/gesture-root";
 import { KeyboardProvider } from "@/src/services/keyboard";
+import { serverCache, serverCachePersistence } from "@/src/services/network/server-cache";
 import { applySystemScheme } from "@/src/services/system-scheme";
 import { SchemeContext } from "@/src/theme/look";
 import { palettes, type Scheme } from "@/src/theme/palette";
@@ -51,7 +53,9 @@ export function AppFrame({ children, onReady }: { children: ReactNode; onReady()
               theme={navigationTheme(scheme)}
               onReady={onReady}
             >
-              <OverlayHost>{children}</OverlayHost>
+              <PersistQueryClientProvider client={serverCache} persistOptions={serverCachePersistence}>
+                <OverlayHost>{children}</OverlayHost>
+              </PersistQueryClientProvider>
               <QuestionDialog />
               <StorageAlert />
               <ToastOutlet />

@@ -10,8 +10,12 @@ export const useSettings = createPersistedStore({
   fields: {
     theme: v.picklist(["system", "light", "dark"]),
     textScale: v.picklist(TEXT_SCALES),
+    notifyNewPosts: v.boolean(),
+    /** Empty for the build's own address. */
+    blogAddress: v.string(),
+    calendarAddress: v.string(),
   },
-  initial: { theme: "system", textScale: 1.05 },
+  initial: { theme: "system", textScale: 1.05, notifyNewPosts: false, blogAddress: "", calendarAddress: "" },
 });
 
 export function stepTextScale(step: 1 | -1): void {
