@@ -4,6 +4,8 @@ import { version } from "./package.json";
 const env = process.env;
 const name = env.APP_NAME || "Geocaching Blog Toolkit";
 const identifier = env.APP_ID || "org.example.geocachingtoolkit";
+// Without a key Android uses the drawn map.
+const androidGoogleMapsApiKey = env.ANDROID_GOOGLE_MAPS_API_KEY || undefined;
 
 const config: ExpoConfig = {
   name,
@@ -43,6 +45,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#0B0F14" },
       },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey }],
     [
       "expo-location",
       {
@@ -55,7 +58,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: {},
+  extra: { hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined },
 };
 
 export default config;

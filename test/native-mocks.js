@@ -10,3 +10,11 @@ jest.mock(
 );
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "MapView",
+  Circle: "MapCircle",
+  Marker: "MapMarker",
+  Polygon: "MapPolygon",
+  Polyline: "MapPolyline",
+}));

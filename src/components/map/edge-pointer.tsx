@@ -1,0 +1,88 @@
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useStore } from "zustand";
+import { AppText } from "@/src/components/ui/app-text";
+import type { MapCamera } from "@/src/features/map/map.camera";
+import type { Marker } from "@/src/features/map/map.markers";
+import { formatDistance } from "@/src/lib/geo/format";
+import { bearingOf, exitPoint, grown, holds, sizeOf } from "@/src/lib/geo/map-plane";
+import { type Frame, screenPointOf } from "@/src/lib/geo/map-sheet";
+import { stylesFor, useColors } from "@/src/theme/look";
+import { corner, space } from "@/src/theme/tokens";
+import { clearOfControls, styleOfBox } from "./map-look";
+
+interface EdgePointerProps {
+  camera: MapCamera;
+  frame: Frame;
+  marker: Marker;
+  /** From the player. */
+  distanceM: number | undefined;
+}
+
+/** Shows the way to the chosen marker while it is off the screen. */
+export function EdgePointer({ camera, frame, marker, distanceM }: EdgePointerProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const shown = useStore(camera.store, (state) => state.shown);
+  const sheet = useStore(camera.store, (state) => state.sheet);
+  const point = screenPointOf(sheet, shown, marker.place);
+  if (holds(frame.uncovered, point)) return null;
+
+  const track = grown(clearOfControls(frame.uncovered), -space.xs);
+  const { width, height } = sizeOf(track);
+  const exit = exitPoint(track, point);
+  const [across, down] = [(exit.x - track.left) / width, (exit.y - track.top) / height];
+  const distance = distanceM === undefined ? undefined : formatDistance(distanceM);
+  const place = { left: track.left - frame.whole.left, top: track.top - frame.whole.top };
+
+  // Spacers share out the free room, which keeps a pointer of any size on its track.
+  return (
+    <View style={[styleOfBox(track), place, styles.track]}>
+      <View style={{ flexGrow: Math.max(0, down) }} />
+      <View style={styles.row}>
+        <View style={{ flexGrow: Math.max(0, across) }} />
+        <View
+          accessible
+          role="img"
+          aria-label={[marker.name, distance, "off the map"].filter(Boolean).join(", ")}
+          style={[styles.pointer, across > 0.5 && styles.reversed]}
+        >
+          <View style={{ transform: [{ rotate: `${bearingOf(point)}deg` }] }}>
+            <Svg width={22} height={22} viewBox="-11 -11 22 22">
+              <Path d="M0 -10L7 8L0 4L-7 8Z" fill={colors.onFill} />
+            </Svg>
+          </View>
+          <View style={styles.words}>
+            <AppText variant="meta" tone="onFill" numberOfLines={1}>
+              {marker.name}
+            </AppText>
+            {distance && (
+              <AppText variant="label" tone="onFill" tabular>
+                {distance}
+              </AppText>
+            )}
+          </View>
+        </View>
+        <View style={{ flexGrow: Math.max(0, 1 - across) }} />
+      </View>
+      <View style={{ flexGrow: Math.max(0, 1 - down) }} />
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  track: { pointerEvents: "none" },
+  row: { flexDirection: "row" },
+  pointer: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "48%",
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: corner.md,
+    backgroundColor: colors.fill,
+  },
+  reversed: { flexDirection: "row-reverse" },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,64 @@
+import { View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Icon, type IconName } from "@/src/components/ui/icon";
+import { formatDistance } from "@/src/lib/geo/format";
+import type { PositionFix } from "@/src/services/location/location.types";
+import { stylesFor } from "@/src/theme/look";
+import type { Palette } from "@/src/theme/palette";
+import { corner, space } from "@/src/theme/tokens";
+
+/** Worse than this, small zones are hit or missed by chance. */
+const WEAK_ACCURACY_M = 25;
+
+interface GpsChipProps {
+  position: PositionFix | undefined;
+  staleSeconds: number | undefined;
+  practice: boolean;
+}
+
+function ageText(seconds: number) {
+  if (seconds < 60) return `${seconds} s`;
+  return seconds < 3600 ? `${Math.floor(seconds / 60)} min` : `${Math.floor(seconds / 3600)} h`;
+}
+
+function readingOf({ position, staleSeconds, practice }: GpsChipProps): [string, IconName, keyof Palette] {
+  if (practice) return ["Practice walk", "footsteps", "accent"];
+  if (!position) return ["Waiting for GPS", "hourglass-outline", "warning"];
+  if (staleSeconds !== undefined)
+    return [`Last GPS fix ${ageText(staleSeconds)} ago`, "time-outline", "warning"];
+  if (position.accuracyM === undefined) return ["GPS accuracy unknown", "help-circle-outline", "muted"];
+  const accuracy = `±${formatDistance(Math.max(1, position.accuracyM))}`;
+  return position.accuracyM > WEAK_ACCURACY_M
+    ? [`Weak GPS ${accuracy}`, "warning-outline", "warning"]
+    : [`GPS ${accuracy}`, "radio-outline", "success"];
+}
+
+export function GpsChip(props: GpsChipProps) {
+  const styles = useStyles();
+  const [text, icon, tone] = readingOf(props);
+  return (
+    <View style={styles.chip}>
+      <Icon name={icon} tone={tone} size={18} />
+      <AppText variant="label" tabular style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingVertical: 6,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+    borderRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,51 @@
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useStore } from "zustand";
+import { AppText } from "@/src/components/ui/app-text";
+import type { MapCamera } from "@/src/features/map/map.camera";
+import { scaleStepM } from "@/src/lib/geo/map-paths";
+import { stylesFor, useColors } from "@/src/theme/look";
+import { wash } from "@/src/theme/palette";
+import { corner, space } from "@/src/theme/tokens";
+
+/** The north mark and the scale bar. */
+export function MapLegend({ camera }: { camera: MapCamera }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const metresPerPx = useStore(camera.store, (state) => state.shown.metresPerPx);
+  const stepM = scaleStepM(metresPerPx);
+  const length = stepM < 1000 ? `${stepM} m` : `${stepM / 1000} km`;
+  return (
+    <View accessible role="img" aria-label={`North is up. Scale bar: ${length}`} style={styles.legend}>
+      <Svg width={14} height={30} viewBox="0 0 14 30">
+        <Path d="M7 0L13 15L7 11.5L1 15Z" fill={colors.text} />
+        <Path
+          d="M3 29V19.5L11 29V19"
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={1.8}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View>
+        <AppText variant="meta" style={styles.length}>
+          {length}
+        </AppText>
+        <View testID="scale-bar" style={[styles.bar, { width: stepM / metresPerPx }]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  legend: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: space.sm,
+    padding: space.xs,
+    borderRadius: corner.sm,
+    backgroundColor: wash(colors.recessed, 0.85),
+  },
+  length: { fontWeight: "600" },
+  bar: { height: 7, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text },
+}));

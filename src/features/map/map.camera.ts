@@ -1,0 +1,158 @@
+import { createStore, type StoreApi } from "zustand";
+import {
+  type Camera,
+  cameraBetween,
+  dragged,
+  ORIGIN,
+  pixelsBetween,
+  type Point,
+  zoomed,
+} from "@/src/lib/geo/map-plane";
+import { type Frame, newSheet, type Sheet, sheetFor } from "@/src/lib/geo/map-sheet";
+import {
+  overview,
+  recentred,
+  type Scene,
+  startSteering,
+  steer,
+  type Steering,
+} from "@/src/lib/geo/map-steering";
+
+export interface Stage extends Scene {
+  frame: Frame;
+  /** Whether to glide between views. The platform's map does so by itself. */
+  glides: boolean;
+}
+
+interface CameraState extends Steering {
+  /** On screen now, on its way to `camera`. */
+  shown: Camera;
+  sheet: Sheet;
+}
+
+export interface MapCamera {
+  store: StoreApi<CameraState>;
+  setStage(stage: Stage): void;
+  /** `drag` and `pinch` stretch and slide the sheet under the fingers; `release` projects it again. */
+  drag(by: Point): void;
+  pinch(factor: number, about: Point): void;
+  /** Coasts on by so many pixels first. */
+  release(coast?: Point): void;
+  zoomBy(factor: number): void;
+  stopFollowing(): void;
+  /** Takes over a view that the user made on the platform's map. */
+  adopt(camera: Camera): void;
+  recentre(): void;
+  fit(): void;
+  dispose(): void;
+}
+
+const GLIDE_MS = 320;
+/** A shorter move is a step of a walk; a longer one would only be a blur. */
+const GLIDE_PX = { least: 12, most: 3000 };
+/** Zooming this near the player keeps following. */
+const FOLLOW_ZOOM_PX = 72;
+const SAME_VIEW = { px: 24, scale: 1.15 };
+
+const scaleRatio = (a: Camera, b: Camera) =>
+  Math.max(a.metresPerPx / b.metresPerPx, b.metresPerPx / a.metresPerPx);
+
+export function createMapCamera(firstStage: Stage): MapCamera {
+  let stage = firstStage;
+  let glideFrame: number | undefined;
+  let inHand = false;
+  let sheetIsDue = false;
+  const first = startSteering(stage);
+  const store = createStore<CameraState>(() => ({
+    ...first,
+    shown: first.camera,
+    sheet: newSheet(first.camera, stage.frame),
+  }));
+
+  function stopGlide() {
+    if (glideFrame !== undefined) cancelAnimationFrame(glideFrame);
+    glideFrame = undefined;
+  }
+
+  function show(shown: Camera, moving: boolean, change?: Partial<Steering>) {
+    const { sheet } = store.getState();
+    const renews = !moving && (sheetIsDue || sheet.metresPerPx !== shown.metresPerPx);
+    if (renews) sheetIsDue = false;
+    const next = renews ? newSheet(shown, stage.frame, sheet) : sheetFor(shown, stage.frame, sheet);
+    store.setState({ ...change, shown, sheet: next });
+  }
+
+  function go(change: Partial<Steering> & { camera: Camera }) {
+    stopGlide();
+    const from = store.getState().shown;
+    const to = change.camera;
+    const px = pixelsBetween(from, to.centre);
+    const worthIt = px <= GLIDE_PX.most && (px >= GLIDE_PX.least || scaleRatio(from, to) > 1.05);
+    if (inHand || !stage.glides || !worthIt) return show(to, inHand, change);
+
+    store.setState(change);
+    let began: number | undefined;
+    glideFrame = requestAnimationFrame(function step(now) {
+      began ??= now;
+      const left = 1 - (now - began) / GLIDE_MS;
+      glideFrame = left > 0 ? requestAnimationFrame(step) : undefined;
+      show(left > 0 ? cameraBetween(from, to, 1 - left ** 3) : to, left > 0);
+    });
+  }
+
+  const lookAt = (camera: Camera, change?: Partial<Steering>) => go({ camera, following: false, ...change });
+
+  return {
+    store,
+
+    setStage(next) {
+      if (next.frame !== stage.frame) sheetIsDue = true;
+      stage = next;
+      go(steer(store.getState(), stage));
+    },
+
+    drag(by) {
+      inHand = true;
+      lookAt(dragged(store.getState().shown, by));
+    },
+
+    pinch(factor, about) {
+      inHand = true;
+      const state = store.getState();
+      const following = state.following && Math.hypot(about.x, about.y) <= FOLLOW_ZOOM_PX;
+      go({ camera: zoomed(state.shown, factor, following ? ORIGIN : about), following, scaleIsUsers: true });
+    },
+
+    release(coast) {
+      inHand = false;
+      sheetIsDue = true;
+      const { camera } = store.getState();
+      if (coast) lookAt(dragged(camera, coast));
+      else go({ camera });
+    },
+
+    zoomBy: (factor) => go({ camera: zoomed(store.getState().camera, factor, ORIGIN), scaleIsUsers: true }),
+
+    stopFollowing: () => store.setState({ following: false }),
+
+    adopt(seen) {
+      const { camera, following, scaleIsUsers } = store.getState();
+      const stays = following && pixelsBetween(seen, camera.centre) <= SAME_VIEW.px;
+      const wasZoomed = scaleRatio(seen, camera) > SAME_VIEW.scale;
+      if (!stays || wasZoomed) lookAt(seen, { following: stays, scaleIsUsers: scaleIsUsers || wasZoomed });
+    },
+
+    recentre() {
+      sheetIsDue = true;
+      go(recentred(store.getState(), stage));
+    },
+
+    fit() {
+      const camera = overview(stage);
+      sheetIsDue = true;
+      if (camera) lookAt(camera, { scaleIsUsers: false });
+    },
+
+    dispose: stopGlide,
+  };
+}

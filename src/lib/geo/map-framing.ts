@@ -1,0 +1,71 @@
+import type { Coordinate } from "./coordinate";
+import {
+  type Box,
+  boxAround,
+  type Camera,
+  joined,
+  limitScale,
+  middleOf,
+  project,
+  sizeOf,
+  unproject,
+} from "./map-plane";
+import { courseBetween } from "./sphere";
+
+/** A place with so much ground round it. */
+export interface Spot {
+  place: Coordinate;
+  radiusM: number;
+}
+
+/** Anything farther off is left out of every framing: cartridges keep stray zones on other continents. */
+const FARTHEST_M = 50_000;
+const ALWAYS_NEARBY_M = 250;
+/** The scale with nothing to frame, and the closest that framing goes. */
+export const WALKING_METRES_PER_PX = 0.5;
+const CLOSEST_METRES_PER_PX = 0.15;
+const SLACK = 1.1;
+const MOST_SLACK = 2.4;
+
+const distanceTo = (from: Coordinate, { place }: Spot) => courseBetween(from, place).distanceM;
+
+export const withinReach = (from: Coordinate, spots: readonly Spot[]): Spot[] =>
+  spots.filter((spot) => distanceTo(from, spot) <= FARTHEST_M);
+
+/** The nearest spot, and those that are not much farther. */
+export function nearbySpots(from: Coordinate, spots: readonly Spot[]): Spot[] {
+  const distances = spots.map((spot) => distanceTo(from, spot));
+  const nearest = distances.reduce((least, distance) => Math.min(least, distance), Infinity);
+  const limit = Math.min(FARTHEST_M, Math.max(ALWAYS_NEARBY_M, nearest * 2));
+  return spots.filter((_, index) => (distances[index] ?? Infinity) <= limit);
+}
+
+const groundBox = (centre: Coordinate, spots: readonly Spot[]): Box =>
+  spots
+    .map(({ place, radiusM }) => boxAround(project({ centre, metresPerPx: 1 }, place), radiusM * 2))
+    .reduce(joined);
+
+/** The closest scale at which `sight` holds every spot while the map is centred on `centre`. */
+export function scaleToSee(centre: Coordinate, spots: readonly Spot[], sight: Box): number {
+  if (spots.length === 0) return WALKING_METRES_PER_PX;
+  const ground = groundBox(centre, spots);
+  const sides = (["left", "top", "right", "bottom"] as const).map((side) => ground[side] / sight[side]);
+  return limitScale(Math.max(CLOSEST_METRES_PER_PX, ...sides));
+}
+
+/** Keeps the present scale while it serves, so that a walk does not set the map breathing. */
+export const steadyScale = (present: number, needed: number): number =>
+  present >= needed && present <= needed * MOST_SLACK ? present : limitScale(needed * SLACK);
+
+/** The closest view with every spot inside `sight`. */
+export function cameraToFit(spots: readonly [Spot, ...Spot[]], sight: Box): Camera {
+  const from = spots[0].place;
+  const middle = unproject({ centre: from, metresPerPx: 1 }, middleOf(groundBox(from, spots)));
+  const ground = sizeOf(groundBox(middle, spots));
+  const room = sizeOf(sight);
+  const needed = Math.max(ground.width / room.width, ground.height / room.height);
+  const metresPerPx =
+    needed === 0 ? WALKING_METRES_PER_PX : limitScale(Math.max(CLOSEST_METRES_PER_PX, needed));
+  const { x, y } = middleOf(sight);
+  return { centre: unproject({ centre: middle, metresPerPx }, { x: -x, y: -y }), metresPerPx };
+}

@@ -1,0 +1,116 @@
+import type { Coordinate } from "./coordinate";
+import { type Box, grown, holds, pixelsBetween, type Point, project } from "./map-plane";
+import type { Sheet } from "./map-sheet";
+import { courseBetween } from "./sphere";
+
+/** Cut edges lie this far outside the sheet, where even the thickest border cannot show. */
+const CUT_MARGIN_PX = 8;
+const LONGEST_SCALE_BAR_PX = 96;
+
+type Side = (point: Point) => number;
+
+/** For each side of a box, how far inside it a point is. */
+const sidesOf = (box: Box): Side[] => [
+  ({ x }) => x - box.left,
+  ({ x }) => box.right - x,
+  ({ y }) => y - box.top,
+  ({ y }) => box.bottom - y,
+];
+
+function crossing(from: Point, to: Point, depth: Side): Point {
+  const share = depth(from) / (depth(from) - depth(to));
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
+function cutRing(ring: Point[], depth: Side): Point[] {
+  const kept: Point[] = [];
+  ring.forEach((point, index) => {
+    const before = ring.at(index - 1) ?? point;
+    if (depth(before) < 0 !== depth(point) < 0) kept.push(crossing(before, point, depth));
+    if (depth(point) >= 0) kept.push(point);
+  });
+  return kept;
+}
+
+function cutSegment(from: Point, to: Point, sides: Side[]): [Point, Point] | undefined {
+  for (const depth of sides) {
+    if (depth(from) < 0 && depth(to) < 0) return undefined;
+    if (depth(from) < 0) from = crossing(from, to, depth);
+    else if (depth(to) < 0) to = crossing(from, to, depth);
+  }
+  return [from, to];
+}
+
+const written = ({ x, y }: Point) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+
+const radii = new WeakMap<readonly Coordinate[], number>();
+
+/** How far a ring reaches from its first point. */
+export function spanOf(ring: readonly Coordinate[]): number {
+  const [first] = ring;
+  if (!first) return 0;
+  const span =
+    radii.get(ring) ?? ring.reduce((most, point) => Math.max(most, courseBetween(first, point).distanceM), 0);
+  radii.set(ring, span);
+  return span;
+}
+
+/** A ring as far as it lies on the sheet. Uncut, a close-up of a large zone would have millions of dashes. */
+export function ringOnSheet(sheet: Sheet, ring: readonly Coordinate[]): Point[] {
+  const box = grown(sheet.bounds, CUT_MARGIN_PX);
+  // This also keeps out a ring round the antipode, which projects to a ring round everything.
+  const reach = Math.hypot(box.right - box.left, box.bottom - box.top) + spanOf(ring) / sheet.metresPerPx;
+  if (!ring[0] || !(pixelsBetween(sheet, ring[0]) <= reach)) return [];
+  const points = ring.map((place) => project(sheet, place));
+  return points.every((point) => holds(box, point)) ? points : sidesOf(box).reduce(cutRing, points);
+}
+
+export const ringPath = (ring: readonly Point[]): string => `M${ring.map(written).join("L")}Z`;
+
+/** An SVG path of the parts of a line that lie on the sheet. */
+export function linePath(sheet: Sheet, line: readonly Coordinate[]): string {
+  const sides = sidesOf(grown(sheet.bounds, CUT_MARGIN_PX));
+  let path = "";
+  let before: Point | undefined;
+  let pen: Point | undefined;
+  for (const place of line) {
+    const point = project(sheet, place);
+    const cut = before && cutSegment(before, point, sides);
+    if (cut) {
+      path += `${cut[0] === pen ? "" : `M${written(cut[0])}`}L${written(cut[1])}`;
+      pen = cut[1];
+    }
+    before = point;
+  }
+  return path;
+}
+
+/** The longest of 1, 2, 5, 10, 20… metres that fits the scale bar. A grid square is as wide. */
+export function scaleStepM(metresPerPx: number): number {
+  const longest = LONGEST_SCALE_BAR_PX * metresPerPx;
+  const power = 10 ** Math.floor(Math.log10(longest));
+  return power * ([5, 2].find((digit) => digit * power <= longest) ?? 1);
+}
+
+export function gridPath(sheet: Sheet): string {
+  const step = scaleStepM(sheet.metresPerPx) / sheet.metresPerPx;
+  const origin = project(sheet, sheet.gridOrigin);
+  const { left, top, right, bottom } = sheet.bounds;
+  const firstAfter = (edge: number, crossingAt: number) =>
+    crossingAt + Math.ceil((edge - crossingAt) / step) * step;
+  let path = "";
+  for (let x = firstAfter(left, origin.x); x < right; x += step)
+    path += `M${Math.round(x) + 0.5} ${top}V${bottom}`;
+  for (let y = firstAfter(top, origin.y); y < bottom; y += step)
+    path += `M${left} ${Math.round(y) + 0.5}H${right}`;
+  return path;
+}
+
+/** By the even-odd rule. */
+export function ringHolds(ring: readonly Point[], { x, y }: Point): boolean {
+  const depth: Side = (point) => point.y - y;
+  return ring.reduce((inside, point, index) => {
+    const before = ring.at(index - 1) ?? point;
+    return depth(before) < 0 !== depth(point) < 0 && crossing(before, point, depth).x > x ? !inside : inside;
+  }, false);
+}

@@ -1,0 +1,89 @@
+import type { Coordinate } from "./coordinate";
+import {
+  cameraToFit,
+  nearbySpots,
+  scaleToSee,
+  type Spot,
+  steadyScale,
+  WALKING_METRES_PER_PX,
+  withinReach,
+} from "./map-framing";
+import type { Box, Camera } from "./map-plane";
+
+export interface Target extends Spot {
+  id: number;
+  open: boolean;
+  entered: boolean;
+}
+
+export interface Scene {
+  player: Coordinate | undefined;
+  start: Coordinate | undefined;
+  targets: readonly Target[];
+  /** The part of the screen, round the camera's centre, where a marker is clear of every control. */
+  sight: Box;
+}
+
+/** Where the map should look, and why. */
+export interface Steering {
+  camera: Camera;
+  following: boolean;
+  /** The user chose the scale, so following leaves it alone. */
+  scaleIsUsers: boolean;
+  open: ReadonlySet<number>;
+  /** The targets that opened last. Each is kept in sight until it is entered. */
+  newest: ReadonlySet<number>;
+}
+
+const NOWHERE: Camera = { centre: { lat: 0, lon: 0 }, metresPerPx: WALKING_METRES_PER_PX };
+
+const spotsAt = (place: Coordinate | undefined): Spot[] => (place ? [{ place, radiusM: 0 }] : []);
+
+/** The player and all within reach; or, for a player who is far from all of it, the ground round the start. */
+export function overview({ player, start, targets, sight }: Scene): Camera | undefined {
+  const spots = [...spotsAt(start), ...targets];
+  const near = player ? withinReach(player, spots) : [];
+  const origin = start ?? player ?? targets[0]?.place;
+  const fallback = origin ? withinReach(origin, spots) : [];
+  const [first, ...rest] =
+    near.length === 0 && fallback.length > 0 ? fallback : [...spotsAt(player), ...near];
+  return first && cameraToFit([first, ...rest], sight);
+}
+
+function neededScale(player: Coordinate, { start, targets, sight }: Scene, newest: Steering["newest"]) {
+  const open = targets.filter((target) => target.open);
+  const awaited = open.filter(({ id, entered }) => newest.has(id) && !entered);
+  const spots = nearbySpots(player, targets.length > 0 ? open : spotsAt(start));
+  return scaleToSee(player, [...spots, ...nearbySpots(player, awaited)], sight);
+}
+
+/** Brings the steering up to date with a new fix, new targets or a new screen size. */
+export function steer(before: Steering, scene: Scene): Steering {
+  const openIds = scene.targets.filter((target) => target.open).map(({ id }) => id);
+  const opened = openIds.filter((id) => !before.open.has(id));
+  const newest = opened.length > 0 ? new Set(opened) : before.newest;
+  const after = { ...before, open: new Set(openIds), newest };
+  if (!before.following) return after;
+
+  const { player } = scene;
+  if (!player) return before.scaleIsUsers ? after : { ...after, camera: overview(scene) ?? before.camera };
+
+  const present = before.camera.metresPerPx;
+  const needed = neededScale(player, scene, newest);
+  const scaleIsUsers = before.scaleIsUsers && !(opened.length > 0 && needed > present);
+  const metresPerPx = scaleIsUsers ? present : steadyScale(present, needed);
+  return { ...after, scaleIsUsers, camera: { centre: { lat: player.lat, lon: player.lon }, metresPerPx } };
+}
+
+export const startSteering = (scene: Scene): Steering =>
+  recentred(
+    { camera: NOWHERE, following: true, scaleIsUsers: false, open: new Set(), newest: new Set() },
+    scene,
+  );
+
+/** Follows again at the user's own scale. Asked while following already, it frames what is nearby afresh. */
+export function recentred(before: Steering, scene: Scene): Steering {
+  const scaleIsUsers = before.scaleIsUsers && !before.following;
+  const camera = scaleIsUsers || !scene.player ? before.camera : { ...before.camera, metresPerPx: 0 };
+  return steer({ ...before, camera, following: true, scaleIsUsers: scaleIsUsers && !!scene.player }, scene);
+}

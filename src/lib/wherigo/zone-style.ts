@@ -1,0 +1,57 @@
+import type { ZoneRange, ZoneView } from "./game.types";
+
+export interface ZoneStyle {
+  state: "distant" | "near" | "inside" | "closed";
+  /** In density-independent pixels. */
+  borderWidth: number;
+  dashed: boolean;
+  fillOpacity: number;
+  check: "none" | "filled" | "hollow";
+  /** What the border and the check mark say, in words. */
+  summary: string;
+}
+
+/** A dash and the gap after it. */
+export const ZONE_DASH = [8, 6] as const;
+
+const THINNEST = 2;
+const THICKEST = 6;
+
+const LOOKS = {
+  distant: { words: "out of range", fillOpacity: 0.08 },
+  near: { words: "in range", fillOpacity: 0.14 },
+  inside: { words: "you are here", fillOpacity: 0.24 },
+};
+
+type Zone = Pick<ZoneView, "open" | "entered" | "proximityM">;
+
+export const zoneCheck = ({ open, entered }: Zone): ZoneStyle["check"] =>
+  entered ? "filled" : open ? "none" : "hollow";
+
+/** 0 at the limit of the zone's proximity and 1 at its edge; unset out of range. */
+function closeness({ proximityM }: Zone, range: ZoneRange | undefined): number | undefined {
+  if (!range) return undefined;
+  if (range.inside || range.distanceM === 0) return 1;
+  return range.distanceM <= proximityM ? 1 - range.distanceM / proximityM : undefined;
+}
+
+/** How every map draws a zone. `range` is unset while the player's position is not known. */
+export function zoneStyle(zone: Zone, range: ZoneRange | undefined): ZoneStyle {
+  const check = zoneCheck(zone);
+  if (!zone.open) {
+    const summary = zone.entered ? "visited" : "marked visited, never entered";
+    return { state: "closed", borderWidth: 1.5, dashed: false, fillOpacity: 0.08, check, summary };
+  }
+  const share = closeness(zone, range);
+  const state = share === undefined ? "distant" : range?.inside ? "inside" : "near";
+  const { words, fillOpacity } = LOOKS[state];
+  return {
+    state,
+    // In tenths, so that a step too small to see redraws nothing.
+    borderWidth: Math.round((THINNEST + (THICKEST - THINNEST) * (share ?? 0)) * 10) / 10,
+    dashed: state === "distant",
+    fillOpacity,
+    check,
+    summary: zone.entered ? `visited, ${words}` : words,
+  };
+}
