@@ -6,7 +6,7 @@ const tests = ["**/*.test.*", "**/testing/**", "test/**"];
 
 const onlyLuaImportsFengari = {
   group: ["fengari", "fengari/*"],
-  message: "Only src/lib/lua imports fengari.",
+  message: "Only src/lib/lua/vm/fengari.ts loads fengari: it patches the modules in the right order.",
 };
 const libIsPlain = {
   group: [
@@ -54,7 +54,8 @@ module.exports = defineConfig([
     ignores: tests,
     rules: importRule(layer, onlyLuaImportsFengari, ...(layer === "src/lib" ? [libIsPlain] : [])),
   })),
-  { files: ["src/lib/lua/**"], ignores: tests, rules: importRule("src/lib", libIsPlain) },
+  // It alone loads fengari, by `require`, because some patches must be in place before the rest loads.
+  { files: ["src/lib/lua/vm/fengari.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
   {
     files: ["app/**", "src/**"],
     ignores: tests,

@@ -1,0 +1,89 @@
+import { topLevelOf } from "./chunk/load-program";
+import { translateChunk } from "./chunk/translator";
+import { checkDeadline, guarded, stopEvent, throwIfStopped } from "./guard";
+import { openBaseLibrary } from "./library/base-library";
+import { openCoroutineLibrary } from "./library/coroutine-library";
+import { openMathLibrary } from "./library/math-library";
+import { openOsLibrary } from "./library/os-library";
+import { openStringLibrary } from "./library/string-library";
+import { openTableLibrary } from "./library/table-library";
+import { LuaError } from "./lua-error";
+import type { LuaOptions, LuaState } from "./lua.types";
+import { Runtime } from "./runtime";
+import { watchBuiltins } from "./snapshot/builtin-changes";
+import { restoreHeap } from "./snapshot/restore-heap";
+import { saveHeap } from "./snapshot/save-heap";
+import { hashChunk } from "./snapshot/snapshot-format";
+import { applyPatches } from "./vm/patches";
+import { Table, forgetTraversal } from "./vm/table";
+import { asNumber, asString } from "./vm/values";
+
+applyPatches();
+
+const LIBRARIES = [
+  openBaseLibrary,
+  openCoroutineLibrary,
+  openMathLibrary,
+  openOsLibrary,
+  openStringLibrary,
+  openTableLibrary,
+];
+
+/** Throws a `LuaError` of the kind "chunk" if the chunk cannot be loaded. */
+export function createLuaState(options: LuaOptions): LuaState {
+  const program = translateChunk(options.chunk);
+  const runtime = new Runtime(options);
+  for (const open of LIBRARIES) open(runtime);
+
+  let builtinChanges: ReturnType<typeof watchBuiltins> | undefined;
+  let knownHash: string | undefined;
+  const chunkHash = () => (knownHash ??= hashChunk(options.chunk));
+  const isIdle = () => runtime.mainThread.nesting === 0;
+
+  /** The way in to Lua for the host. Only a `LuaError` comes out. */
+  const enter = <T>(work: () => T): T =>
+    guarded(Infinity, () => {
+      if (isIdle()) forgetTraversal();
+      try {
+        checkDeadline();
+        const result = work();
+        // A host function may have caught the stop.
+        throwIfStopped();
+        return result;
+      } catch (error) {
+        throwIfStopped();
+        if (error instanceof LuaError) throw error;
+        // The engine ran out of stack, or of room for a string or an array.
+        if (error instanceof RangeError) stopEvent(`not enough memory: ${error.message}`, "limit");
+        return stopEvent(`the interpreter failed: ${String(error)}`, "fault");
+      }
+    });
+
+  function sealedAndIdle() {
+    if (builtinChanges && isIdle()) return builtinChanges;
+    throw new LuaError("snapshots need a sealed state in which nothing is running", "snapshot");
+  }
+
+  return {
+    globals: runtime.globals,
+    main: topLevelOf(program, runtime.globals),
+    newTable: () => new Table(),
+    hostFunction: (name, body) => runtime.native(name, body),
+    builtinTable: (name) => runtime.builtinTable(name),
+    addModule: (name, module) => runtime.addModule(name, module as Table),
+    sealBuiltins() {
+      builtinChanges = watchBuiltins(runtime);
+    },
+    withDeadline: guarded,
+    call: (...calleeAndArguments) => enter(() => runtime.call(...calleeAndArguments)),
+    toText: (value) =>
+      (value instanceof Table ? asString(enter(() => runtime.describe(value))) : undefined) ??
+      runtime.describeRaw(value),
+    toNumber: asNumber,
+    snapshot: (roots) => saveHeap(runtime, sealedAndIdle()(), chunkHash(), roots),
+    restore(snapshot) {
+      sealedAndIdle();
+      return restoreHeap(runtime, program, chunkHash(), snapshot);
+    },
+  };
+}

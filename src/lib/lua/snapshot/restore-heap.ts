@@ -1,0 +1,121 @@
+import * as v from "valibot";
+import { loadProgram } from "../chunk/load-program";
+import { MATCH_ITERATOR, matchIterator } from "../library/string-search";
+import { LuaError } from "../lua-error";
+import type { ByteString, LuaValue } from "../lua.types";
+import type { Runtime } from "../runtime";
+import { Cell } from "../vm/cell";
+import { Closure, Native, type Program } from "../vm/functions";
+import { Table } from "../vm/table";
+import { snapshotSchema } from "./snapshot-format";
+
+type Item = ByteString | Table | Closure | Native | Cell | Program;
+
+function reject(problem = "it is damaged"): never {
+  throw new LuaError(`the saved game cannot be read: ${problem}`, "snapshot");
+}
+
+const listIn = (saved: unknown): unknown[] => (Array.isArray(saved) ? saved : reject());
+const textIn = (saved: unknown): string => (typeof saved === "string" ? saved : reject());
+
+function named<Known>(registry: Map<string, Known>, name: unknown): Known {
+  return registry.get(textIn(name)) ?? reject(`it needs "${name}", which this version lacks`);
+}
+
+/** Makes an object with nothing in it yet, since objects refer to each other in circles. */
+function allocate(runtime: Runtime, saved: unknown): Item {
+  if (typeof saved === "string") return saved;
+  const parts = listIn(saved);
+  switch (parts[0]) {
+    case "table":
+      return new Table();
+    case "closure":
+      return new Closure();
+    case "cell":
+      return new Cell(undefined);
+    case "builtin":
+      return named(runtime.builtins, parts[3]);
+    case "native":
+      return parts[1] === MATCH_ITERATOR ? matchIterator([]) : named(runtime.natives, parts[1]);
+    case "program":
+      try {
+        return loadProgram(textIn(parts[1]), textIn(parts[2]));
+      } catch {
+        return reject();
+      }
+    default:
+      return reject();
+  }
+}
+
+/** After an error the built-in tables may be half restored, so the state must be discarded. */
+export function restoreHeap(
+  runtime: Runtime,
+  main: Program,
+  chunkHash: string,
+  snapshot: unknown,
+): LuaValue[] {
+  const parsed = v.safeParse(snapshotSchema, snapshot);
+  if (!parsed.success) reject("it is damaged, or from a later version");
+  const { chunk, heap, roots, addresses, addressCount, random, startedAt } = parsed.output;
+  if (chunk !== chunkHash) reject("it belongs to another cartridge");
+
+  const items = Array.from(heap, (saved) => allocate(runtime, saved));
+  const itemAt = (place: unknown): Item => (typeof place === "number" ? items[place] : undefined) ?? reject();
+
+  function valueOf(saved: unknown): LuaValue {
+    if (typeof saved === "number") {
+      const item = items[saved] ?? reject();
+      return typeof item === "string" || "kind" in item ? item : reject();
+    }
+    if (typeof saved === "string") {
+      const number = Number(saved);
+      return Number.isNaN(number) && saved !== "NaN" ? reject() : number;
+    }
+    return saved === null ? undefined : typeof saved === "boolean" ? saved : reject();
+  }
+
+  function cellAt(place: unknown): Cell {
+    const item = itemAt(place);
+    return item instanceof Cell ? item : reject();
+  }
+
+  function fillTable(table: Table, parts: unknown[]) {
+    table.list = listIn(parts[1]).map(valueOf);
+    table.truncate(table.list.length);
+    const fields = listIn(parts[2]);
+    for (let index = 0; index < fields.length; index += 2) {
+      const key = valueOf(fields[index]);
+      if (key === undefined || key !== key) reject();
+      table.set(key, valueOf(fields[index + 1]));
+    }
+    if (parts[0] === "builtin" && parts.length < 5) return;
+    const metatable = valueOf(parts[parts[0] === "builtin" ? 4 : 3]);
+    table.metatable = metatable === undefined || metatable instanceof Table ? metatable : reject();
+  }
+
+  function fillClosure(closure: Closure, parts: unknown[]) {
+    const program = parts[1] === null ? main : itemAt(parts[1]);
+    if (typeof program === "string" || !("prototypes" in program) || typeof parts[2] !== "number") reject();
+    closure.p = program.prototypes[parts[2]] ?? reject();
+    closure.upvals = listIn(parts[3]).map(cellAt);
+    if (closure.upvals.length !== closure.p.upvalues.length) reject();
+  }
+
+  items.forEach((item, place) => {
+    if (typeof item === "string") return;
+    const parts = heap[place] as unknown[];
+    if (item instanceof Table) fillTable(item, parts);
+    else if (item instanceof Closure) fillClosure(item, parts);
+    else if (item instanceof Cell) item.value = valueOf(parts[1]);
+    else if (item instanceof Native)
+      for (const saved of item.memory ? listIn(parts[2]) : []) item.memory!.push(valueOf(saved));
+  });
+
+  for (const [place, address] of addresses) {
+    const item = itemAt(place);
+    runtime.addresses.set(typeof item === "string" ? reject() : item, address);
+  }
+  Object.assign(runtime, { addressCount, startedAt, randomState: random });
+  return roots.map(valueOf);
+}

@@ -1,0 +1,91 @@
+import { LuaError } from "../lua-error";
+import type { ByteString, LuaValue } from "../lua.types";
+import type { Runtime } from "../runtime";
+import { Cell } from "../vm/cell";
+import { Closure, Native, type Program } from "../vm/functions";
+import { Table } from "../vm/table";
+import { Thread } from "../vm/thread";
+import type { BuiltinChanges } from "./builtin-changes";
+import { SNAPSHOT_FORMAT, type SavedHeap, type SavedObject, type SavedValue } from "./snapshot-format";
+
+type Item = ByteString | object;
+
+/** Objects are numbered in the order that they are reached, so equal states give equal JSON. */
+export function saveHeap(
+  runtime: Runtime,
+  builtins: BuiltinChanges,
+  chunkHash: string,
+  rootValues: readonly LuaValue[],
+): SavedHeap {
+  const places = new Map<Item, number>();
+  const reached: Item[] = [];
+
+  function placeOf(item: Item): number {
+    let place = places.get(item);
+    if (place === undefined) places.set(item, (place = reached.push(item) - 1));
+    return place;
+  }
+
+  function save(value: LuaValue): SavedValue {
+    if (typeof value === "string" || typeof value === "object") return placeOf(value);
+    if (typeof value === "number") return Object.is(value, -0) ? "-0" : String(value);
+    return value ?? null;
+  }
+
+  function saveTable(table: Table): SavedObject {
+    const list = table.list.map(save);
+    const changes = builtins.get(table);
+    if (changes) {
+      const fields = changes.fields.map(save);
+      return changes.hasNewMetatable
+        ? ["builtin", list, fields, changes.name, save(table.metatable)]
+        : ["builtin", list, fields, changes.name];
+    }
+    const fields: SavedValue[] = [];
+    for (const { key, value } of table.liveFields()) fields.push(save(key), save(value));
+    return ["table", list, fields, save(table.metatable)];
+  }
+
+  function saveItem(item: Item): SavedObject {
+    if (typeof item === "string") return item;
+    if (item instanceof Table) return saveTable(item);
+    if (item instanceof Cell) return ["cell", save(item.value)];
+    if (item instanceof Closure) {
+      const { program, index } = item.p;
+      return ["closure", program.loaded ? placeOf(program) : null, index, item.upvals.map(placeOf)];
+    }
+    if (item instanceof Native)
+      return item.memory ? ["native", item.name, item.memory.map(save)] : ["native", item.name];
+    if (item instanceof Thread)
+      throw new LuaError("a script that holds a coroutine cannot be saved", "snapshot");
+    const { code, name } = (item as Program).loaded!;
+    return ["program", code, name];
+  }
+
+  for (const [table, { fields, hasNewMetatable }] of builtins)
+    if (fields.length > 0 || table.list.length > 0 || hasNewMetatable || runtime.addresses.has(table))
+      placeOf(table);
+  const roots = rootValues.map(save);
+
+  const heap: SavedObject[] = [];
+  const addresses: SavedHeap["addresses"] = [];
+  // Saving an item reaches more, so a chain of any depth needs no recursion.
+  for (let place = 0; place < reached.length; place++) {
+    const item = reached[place]!;
+    heap.push(saveItem(item));
+    const address = typeof item === "object" ? runtime.addresses.get(item) : undefined;
+    if (address !== undefined) addresses.push([place, address]);
+  }
+
+  const { randomState: random, startedAt, addressCount } = runtime;
+  return {
+    format: SNAPSHOT_FORMAT,
+    chunk: chunkHash,
+    random,
+    startedAt,
+    addressCount,
+    addresses,
+    roots,
+    heap,
+  };
+}

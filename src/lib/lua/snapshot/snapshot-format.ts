@@ -1,0 +1,44 @@
+/** The stored form of a heap. Every later release must read it. */
+import * as v from "valibot";
+import type { ByteString } from "../lua.types";
+
+export const SNAPSHOT_FORMAT = 1;
+
+/** A JSON number is a place in the heap. A Lua number is written as a string, which keeps NaN and −0. */
+export type SavedValue = null | boolean | number | string;
+
+/** Keys and values take turns in `fields`. */
+export type SavedObject =
+  | ByteString
+  | [type: "table", list: SavedValue[], fields: SavedValue[], metatable: SavedValue]
+  /** Only the changes: a field that was removed is null, and an unchanged metatable is left out. */
+  | [type: "builtin", list: SavedValue[], fields: SavedValue[], name: string, metatable?: SavedValue]
+  /** The program is null for the cartridge's own. */
+  | [type: "closure", program: number | null, prototype: number, cells: number[]]
+  | [type: "cell", value: SavedValue]
+  | [type: "native", name: string, memory?: SavedValue[]]
+  | [type: "program", code: ByteString, name: ByteString];
+
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+/** Checked item by item as it is read, which is several times faster than a schema. */
+const list = v.custom<unknown[]>(Array.isArray);
+
+export const snapshotSchema = v.object({
+  format: v.literal(SNAPSHOT_FORMAT),
+  chunk: v.string(),
+  random: count,
+  startedAt: v.pipe(v.number(), v.finite()),
+  addressCount: count,
+  addresses: v.array(v.tuple([count, count])),
+  roots: list,
+  heap: list,
+});
+
+export type SavedHeap = v.InferOutput<typeof snapshotSchema>;
+
+/** The length and FNV-1a. It only has to notice a save that belongs to another cartridge. */
+export function hashChunk(chunk: Uint8Array): string {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < chunk.length; index++) hash = Math.imul(hash ^ chunk[index]!, 0x01000193);
+  return `${chunk.length}-${(hash >>> 0).toString(16)}`;
+}
