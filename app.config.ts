@@ -7,6 +7,10 @@ const identifier = env.APP_ID || "org.example.geocachingtoolkit";
 // Without a key Android uses the drawn map.
 const androidGoogleMapsApiKey = env.ANDROID_GOOGLE_MAPS_API_KEY || undefined;
 
+// No type is registered for .gwc files, so we name one.
+const cartridgeType = `${identifier}.gwc`;
+const opensFiles = { action: "VIEW", category: ["DEFAULT", "BROWSABLE"] };
+
 const config: ExpoConfig = {
   name,
   slug: "geocaching-blog-toolkit",
@@ -18,7 +22,26 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: identifier,
     supportsTablet: true,
-    infoPlist: {},
+    infoPlist: {
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: cartridgeType,
+          UTTypeDescription: "Game cartridge",
+          UTTypeConformsTo: ["public.data"],
+          UTTypeTagSpecification: { "public.filename-extension": ["gwc"] },
+        },
+      ],
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: "Game cartridge",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: [cartridgeType],
+        },
+      ],
+      // iOS then hands over a copy.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: identifier,
@@ -27,6 +50,20 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/brand/adaptive-icon.png",
       backgroundColor: "#2563EB",
     },
+    intentFilters: [
+      // An address from Downloads or mail has no file name, and an unknown extension gets this type.
+      { ...opensFiles, data: [{ scheme: "content", mimeType: "application/octet-stream" }] },
+      {
+        ...opensFiles,
+        // A pattern stops at the first dot it meets, so each number of dots in the path needs its own.
+        data: [0, 1, 2, 3].map((dots) => ({
+          scheme: "content",
+          host: "*",
+          mimeType: "*/*",
+          pathPattern: `${".*\\\\.".repeat(dots + 1)}gwc`,
+        })),
+      },
+    ],
     blockedPermissions: [
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",

@@ -23,6 +23,7 @@ const phone = (platform) => {
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/native-mocks.js"],
     moduleNameMapper,
+    transform: { "\\.gwc$": "jest-expo/src/preset/assetFileTransformer.js" },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(fengari|@gorhom|@shopify|"),
     ),

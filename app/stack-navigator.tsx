@@ -23,6 +23,11 @@ export function StackNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen
+        name="Cartridge"
+        getComponent={() => require("./cartridge").default}
+        options={{ title: "Cartridge" }}
+      />
+      <Stack.Screen
         name="ToolsOverGame"
         getComponent={() => require("./tools-over-game").default}
         options={{ title: "Tools" }}

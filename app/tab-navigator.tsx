@@ -32,6 +32,11 @@ export function TabNavigator() {
       }}
     >
       <Tabs.Screen
+        name="Cartridges"
+        getComponent={() => require("./tabs/cartridges").default}
+        options={withIcon("map", "map-outline")}
+      />
+      <Tabs.Screen
         name="Tools"
         getComponent={() => require("./tabs/tools").default}
         options={withIcon("construct", "construct-outline")}

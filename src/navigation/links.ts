@@ -10,9 +10,11 @@ export const appLinks: LinkingOptions<StackRoutes> = {
     initialRouteName: "Tabs",
     screens: {
       ...Object.fromEntries(TOOLS.map(({ id }) => [toolRoute(id), toolRoute(id)])),
+      Cartridge: "cartridges/:cartridgeId",
       ToolsOverGame: "tools/over-game",
       Tabs: {
         screens: {
+          Cartridges: "cartridges",
           Tools: "tools",
           Settings: "settings",
         },

@@ -3,12 +3,14 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ToolRoutes } from "./tool-list";
 
 export type TabRoutes = {
+  Cartridges: undefined;
   Tools: undefined;
   Settings: undefined;
 };
 
 export type StackRoutes = ToolRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Cartridge: { cartridgeId: string };
   /** The tools hub above the play screen, so that Back returns to the game. */
   ToolsOverGame: undefined;
 };

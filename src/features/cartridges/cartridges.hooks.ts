@@ -25,3 +25,8 @@ export function useCartridgeMedia(
 ): LoadedMedia | undefined {
   return useQuery(mediaQuery(useCartridge(cartridgeId), mediaId), fileCache).data ?? undefined;
 }
+
+export function useArtwork(cartridge: Cartridge): { uri?: string; loading: boolean } {
+  const { data, isPending } = useQuery(mediaQuery(cartridge, cartridge.artworkId), fileCache);
+  return { uri: data?.uri, loading: isPending && cartridge.artworkId !== undefined };
+}

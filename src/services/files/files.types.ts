@@ -28,5 +28,5 @@ export interface FileStore {
 /** A file that the user picked or another app handed over. */
 export interface OutsideFile extends ByteSource {
   /** Removes the temporary copies that reading it took. */
-  release(): void;
+  release?(): void;
 }

@@ -1,0 +1,1 @@
+export { LibraryView as default } from "@/src/components/cartridges/library-view";

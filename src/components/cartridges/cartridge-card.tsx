@@ -1,0 +1,59 @@
+import { useWindowDimensions, View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Icon } from "@/src/components/ui/icon";
+import { Tappable } from "@/src/components/ui/tappable";
+import { type Cartridge, titleOf } from "@/src/features/cartridges/cartridges.store";
+import { stylesFor } from "@/src/theme/look";
+import { corner, space, systemTextScale } from "@/src/theme/tokens";
+import { CartridgeArtwork } from "./cartridge-artwork";
+import { CartridgeStatus } from "./cartridge-status";
+
+/** Below this width, at the usual text size, the words go under the picture. */
+const NARROWEST_ROW = 260;
+
+export function CartridgeCard({ cartridge, onPress }: { cartridge: Cartridge; onPress(): void }) {
+  const styles = useStyles();
+  const stacked = useWindowDimensions().width / systemTextScale() < NARROWEST_ROW;
+  return (
+    <Tappable onPress={onPress} style={[styles.card, !stacked && styles.row]}>
+      <CartridgeArtwork cartridge={cartridge} style={styles.artwork} />
+      <View style={!stacked && styles.words}>
+        <AppText variant="title">{titleOf(cartridge)}</AppText>
+        <AppText variant="detail" tone="muted">
+          {cartridge.author || "Unknown author"}
+        </AppText>
+        <View style={styles.status}>
+          <CartridgeStatus status={cartridge.status} />
+          {!cartridge.start && (
+            <AppText variant="meta" tone="muted">
+              Play anywhere
+            </AppText>
+          )}
+        </View>
+      </View>
+      {!stacked && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </Tappable>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  card: {
+    gap: space.md,
+    marginBottom: space.md,
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: corner.lg,
+  },
+  row: { flexDirection: "row", alignItems: "center" },
+  artwork: { width: 92, height: 92, borderRadius: corner.md },
+  words: { flex: 1 },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: space.sm,
+  },
+}));

@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Banner } from "@/src/components/ui/banner";
+import { Button } from "@/src/components/ui/button";
+import { EmptyState } from "@/src/components/ui/empty-state";
+import { Group } from "@/src/components/ui/group";
+import { ScrollPage } from "@/src/components/ui/page";
+import { Row } from "@/src/components/ui/row";
+import { deleteCartridge } from "@/src/features/cartridges/cartridges.actions";
+import { useCartridge, useCartridgeFile } from "@/src/features/cartridges/cartridges.hooks";
+import { type Cartridge, titleOf } from "@/src/features/cartridges/cartridges.store";
+import { corner, space } from "@/src/theme/tokens";
+import { CartridgeArtwork } from "./cartridge-artwork";
+import { cartridgeFacts } from "./cartridge-facts";
+import { CartridgeStatus } from "./cartridge-status";
+import { CompletionCard } from "./completion-card";
+import { StartGroup } from "./start-group";
+
+export function CartridgeDetail({ cartridgeId }: { cartridgeId: string }) {
+  const navigation = useNavigation();
+  const current = useCartridge(cartridgeId);
+  const showLibrary = () => navigation.navigate("Tabs", { screen: "Cartridges" }, { pop: true });
+  if (current) return <Detail cartridge={current} onDelete={showLibrary} />;
+  return (
+    <ScrollPage>
+      <EmptyState
+        icon="help-circle-outline"
+        title="This cartridge is not in your library"
+        hint="It has been deleted, or it was imported on another device."
+      >
+        <Button label="Open the library" onPress={showLibrary} />
+      </EmptyState>
+    </ScrollPage>
+  );
+}
+
+function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): void }) {
+  const { data: file, isError } = useCartridgeFile(cartridge);
+  return (
+    <ScrollPage>
+      <CartridgeArtwork
+        large
+        cartridge={cartridge}
+        style={[styles.artwork, cartridge.artworkId === undefined && styles.placeholder]}
+      />
+      <View style={styles.head}>
+        <AppText role="heading" aria-level={2} variant="pageTitle">
+          {titleOf(cartridge)}
+        </AppText>
+        <View style={styles.byline}>
+          <AppText tone="muted" style={styles.author}>
+            {cartridge.author || "Unknown author"}
+          </AppText>
+          <CartridgeStatus status={cartridge.status} />
+        </View>
+      </View>
+      {!!cartridge.completionCode && <CompletionCard code={cartridge.completionCode} />}
+      {isError && (
+        <Banner
+          tone="danger"
+          title="This cartridge’s file cannot be read"
+          detail="Import it again and choose Replace. Your saved games are kept."
+        />
+      )}
+      {!!file?.header.description && (
+        <AppText selectable reading>
+          {file.header.description}
+        </AppText>
+      )}
+      <StartGroup cartridge={cartridge} directions={file?.header.startDescription} />
+      <Group footnote={file && cartridgeFacts(file)}>
+        <Row
+          icon="trash-outline"
+          title="Delete cartridge"
+          tone="danger"
+          trailing={null}
+          onPress={() => void deleteCartridge(cartridge, onDelete)}
+        />
+      </Group>
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: { width: "100%", aspectRatio: 3 / 2, borderRadius: corner.lg },
+  placeholder: { aspectRatio: 2 },
+  head: { gap: space.xs },
+  byline: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.sm,
+  },
+  author: { flexShrink: 1 },
+});

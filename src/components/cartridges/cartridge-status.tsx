@@ -1,0 +1,10 @@
+import { Pill } from "@/src/components/ui/pill";
+import type { Cartridge } from "@/src/features/cartridges/cartridges.store";
+
+const STATUS_PILLS = {
+  new: { label: "New", tone: "accent", icon: "sparkles" },
+  "in-progress": { label: "In progress", tone: "warning", icon: "footsteps" },
+  completed: { label: "Completed", tone: "success", icon: "checkmark-circle" },
+} as const;
+
+export const CartridgeStatus = ({ status }: Pick<Cartridge, "status">) => <Pill {...STATUS_PILLS[status]} />;

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Card } from "@/src/components/ui/card";
+import { CopyButton } from "@/src/components/ui/copy-button";
+import { Icon } from "@/src/components/ui/icon";
+import { stylesFor } from "@/src/theme/look";
+import { wash } from "@/src/theme/palette";
+import { MONOSPACE, space } from "@/src/theme/tokens";
+
+export function CompletionCard({ code }: { code: string }) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Icon name="trophy" tone="success" size={18} />
+        <AppText role="heading" aria-level={2} variant="label" style={styles.words}>
+          Completion code
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <AppText selectable variant="heading" style={[styles.words, styles.code]}>
+          {code}
+        </AppText>
+        <CopyButton text={code} subject="completion code" />
+      </View>
+      <AppText variant="small">Enter it on the cartridge’s page at wherigo.com to log your game.</AppText>
+    </Card>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  card: { backgroundColor: wash(colors.success), borderColor: wash(colors.success, 0.3) },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  words: { flex: 1 },
+  code: { fontFamily: MONOSPACE, letterSpacing: 1 },
+}));

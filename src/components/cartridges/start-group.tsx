@@ -1,0 +1,41 @@
+import { StyleSheet } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { CopyButton } from "@/src/components/ui/copy-button";
+import { Group } from "@/src/components/ui/group";
+import { Row } from "@/src/components/ui/row";
+import type { Cartridge } from "@/src/features/cartridges/cartridges.store";
+import { showInMaps } from "@/src/features/notices/notices.actions";
+import { formatDmm } from "@/src/lib/geo/format";
+import { space } from "@/src/theme/tokens";
+
+/** `directions` are the author's words on where to begin. */
+export function StartGroup({ cartridge, directions }: { cartridge: Cartridge; directions?: string }) {
+  const { start, name } = cartridge;
+  return (
+    <Group title="Start">
+      {start ? (
+        <Row
+          icon="location-outline"
+          title={formatDmm(start)}
+          trailing={<CopyButton text={formatDmm(start)} subject="start coordinates" />}
+          style={styles.withButton}
+        />
+      ) : (
+        <Row icon="earth-outline" title="Play anywhere" detail="The game begins wherever you are." />
+      )}
+      {!!directions && (
+        <AppText selectable reading variant="detail" style={styles.directions}>
+          {directions}
+        </AppText>
+      )}
+      {start && (
+        <Row icon="map-outline" title="Open in Maps" tone="accent" onPress={() => showInMaps(start, name)} />
+      )}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  withButton: { paddingVertical: space.xs, paddingRight: space.xs },
+  directions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,44 @@
+import { Asset } from "expo-asset";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
+import type { ByteSource } from "@/src/lib/gwc/byte-source";
+import type { OutsideFile } from "./files.types";
+import { removeIfPresent, sourceOfFile, temporaryFile } from "./native-file";
+
+/** The picker and iOS hand over copies in these folders. Anything else is the user's own file. */
+const isOurCopy = (uri: string) =>
+  uri.startsWith(Paths.cache.uri) || (Platform.OS === "ios" && uri.includes("/Documents/Inbox/"));
+
+/** Opens a `file:` or `content:` address. */
+export async function openOutsideFile(uri: string): Promise<OutsideFile> {
+  const original = new File(uri);
+  if (!original.exists) throw new Error("The file is out of reach.");
+  if (uri.startsWith("file:")) {
+    return { ...sourceOfFile(original), release: () => isOurCopy(uri) && removeIfPresent(original) };
+  }
+
+  // Android cannot read a content provider's file by offset. The copy waits for the first read,
+  // so that a file can be refused by its size alone.
+  const copy = temporaryFile();
+  let copied: Promise<ByteSource> | undefined;
+  return {
+    size: original.size,
+    async read(offset, length) {
+      copied ??= original.copy(copy).then(() => sourceOfFile(copy));
+      return (await copied).read(offset, length);
+    },
+    release: () => removeIfPresent(copy),
+  };
+}
+
+/** Unset if the user cancels. A phone's picker filters by MIME type alone, so it offers every file. */
+export async function pickFile(_extension: string): Promise<OutsideFile | undefined> {
+  const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: Platform.OS === "ios" });
+  return assets?.[0] && openOutsideFile(assets[0].uri);
+}
+
+export async function openBundledFile(asset: number): Promise<ByteSource> {
+  const { localUri, uri } = await Asset.fromModule(asset).downloadAsync();
+  return sourceOfFile(new File(localUri ?? uri));
+}
