@@ -71,6 +71,9 @@ export function createLuaState(options: LuaOptions): LuaState {
     hostFunction: (name, body) => runtime.native(name, body),
     builtinTable: (name) => runtime.builtinTable(name),
     addModule: (name, module) => runtime.addModule(name, module as Table),
+    setNumberMetatable(metatable) {
+      runtime.numberMetatable = metatable as Table;
+    },
     sealBuiltins() {
       builtinChanges = watchBuiltins(runtime);
     },

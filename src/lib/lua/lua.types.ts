@@ -50,6 +50,8 @@ export interface LuaState {
   builtinTable(name: string): LuaTable;
   /** Makes a table a global and the answer to `require(name)`. */
   addModule(name: string, module: LuaTable): void;
+  /** Gives every number a metatable, as `debug.setmetatable` would. It is part of the set-up. */
+  setNumberMetatable(metatable: LuaTable): void;
   /** Ends the host's set-up. Call it once, before running or restoring. */
   sealBuiltins(): void;
   /** Runs `work` under a deadline. Past it, every `call` inside throws a `LuaError` of the kind "timeout". */

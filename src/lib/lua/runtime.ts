@@ -13,6 +13,7 @@ export class Runtime implements Machine {
   readonly globals = this.builtinTable("_G");
   readonly modules = this.builtinTable("loaded modules");
   readonly stringMetatable = this.builtinTable("string metatable");
+  numberMetatable: Table | undefined = undefined;
   readonly mainThread: Thread = new Thread(this);
   running: Thread = this.mainThread;
   /** What `tostring` has shown for objects. Scripts use such text as keys, so snapshots keep it. */

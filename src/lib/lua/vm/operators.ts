@@ -42,8 +42,8 @@ export function tableHandler(_thread: Thread, metatable: Table | undefined, even
 }
 
 export function valueHandler(thread: Thread, cell: Cell, event: number): Cell {
-  if (typeof cell.value !== "string") return NIL;
-  return thread.machine.stringMetatable.fields?.get(EVENTS[event]) ?? NIL;
+  if (typeof cell.value === "object") return NIL;
+  return metafield(thread.machine, cell.value, EVENTS[event]!) ?? NIL;
 }
 
 /** For `__index`, `__newindex` (whose `third` is the new value) and `__eq` (whose result is fengari's own box). */

@@ -26,6 +26,7 @@ export class Frame {
 /** What the threads of one state share. */
 export interface Machine {
   readonly stringMetatable: Table;
+  readonly numberMetatable: Table | undefined;
   running: Thread;
 }
 

@@ -19,8 +19,11 @@ export const asNumber = (value: LuaValue): number | undefined =>
 export const asString = (value: LuaValue): ByteString | undefined =>
   typeof value === "string" ? value : typeof value === "number" ? numberToText(value) : undefined;
 
-export const metatableOf = (machine: Machine, value: LuaValue): Table | undefined =>
-  typeof value === "string" ? machine.stringMetatable : value instanceof Table ? value.metatable : undefined;
+export function metatableOf(machine: Machine, value: LuaValue): Table | undefined {
+  if (value instanceof Table) return value.metatable;
+  if (typeof value === "string") return machine.stringMetatable;
+  return typeof value === "number" ? machine.numberMetatable : undefined;
+}
 
 export const metafield = (machine: Machine, value: LuaValue, event: string): Cell | undefined =>
   metatableOf(machine, value)?.fields?.get(event);
