@@ -1,0 +1,132 @@
+import type { LuaTable, LuaValue } from "@/src/lib/lua/lua.types";
+import { isTable, tableOf } from "../lua-values";
+import { type GameObject, OBJECT_CLASSES, type ObjectClass, PLAYER_ID } from "../objects";
+import type { World } from "../world";
+import { INSIDE } from "../zone";
+import { defineClass, type Functions } from "./definitions";
+import type { CreatePoint } from "./geometry";
+import { createProperties } from "./properties";
+
+type Method = (self: GameObject, ...args: LuaValue[]) => LuaValue | void;
+
+function createMethods(world: World): Partial<Record<ObjectClass, Record<string, Method>>> {
+  const { lua, objects, timers, zones } = world;
+  return {
+    ZObject: {
+      MoveTo: (self, destination) => objects.move(self, objects.of(destination)),
+      Contains(self, value) {
+        const object = objects.of(value);
+        const zone = zones.of(self);
+        if (zone && object === objects.player) return zone.band === INSIDE;
+        return object !== undefined && objects.containersOf(object).includes(self);
+      },
+    },
+    ZCartridge: {
+      RequestSync: () => world.emit({ type: "checkpoint" }),
+      GetAllOfType(_self, name) {
+        const found = objects.all().filter(({ id, className }) => className === name && id !== PLAYER_ID);
+        return tableOf(
+          lua,
+          found.map(({ table }) => table),
+        );
+      },
+    },
+    // The position is always as fresh as it can be.
+    ZCharacter: { RefreshLocation: () => {} },
+    ZTimer: {
+      Start: (self) => timers.start(self),
+      Stop: (self) => timers.stop(self),
+      Tick: (self) => timers.tick(self),
+    },
+  };
+}
+
+function defineCommand(world: World, wherigo: LuaTable) {
+  defineClass(world.lua, wherigo, "ZCommand", {
+    construct(metatable, fields) {
+      const command = world.lua.newTable();
+      const defaults = { Enabled: true, CmdWith: false, WorksWithAll: false, MakeReciprocal: true };
+      for (const [key, value] of Object.entries(defaults)) command.set(key, value);
+      command.set("WorksWithList", world.lua.newTable());
+      if (isTable(fields)) for (const [key, value] of fields.entries()) command.set(key, value);
+      command.set("Index", ++world.commandCount);
+      command.metatable = metatable;
+      return command;
+    },
+  });
+}
+
+/** Adds ZObject, its subclasses and ZCommand. */
+export function defineClasses(world: World, wherigo: LuaTable, createPoint: CreatePoint) {
+  const { lua, objects, zones } = world;
+  const methods = createMethods(world);
+  const propertiesOf = createProperties(world, createPoint);
+  const classTables = new Map<ObjectClass, LuaTable>();
+
+  /** Lists an object in `AllZObjects`, which also takes in whatever was made before the cartridge. */
+  function enrol(object: GameObject) {
+    const { cartridge } = objects;
+    if (!cartridge) return;
+    const list = objects.tableIn(cartridge, "AllZObjects");
+    for (const { id, table } of object === cartridge ? objects.all() : [object]) {
+      if (id !== PLAYER_ID) list.set(id, table);
+      table.set("Cartridge", cartridge.table);
+    }
+  }
+
+  for (const className of OBJECT_CLASSES) {
+    const propertyOf = propertiesOf(className);
+    const assign = (object: GameObject, key: LuaValue, value: LuaValue) => {
+      const property = propertyOf(object, key);
+      if (property) property.set?.(object, value);
+      else object.table.set(key, value);
+    };
+    const boundMethods: Functions = Object.fromEntries(
+      Object.entries(methods[className] ?? {}).map(([name, method]) => [
+        name,
+        (self, ...args) => method(objects.receiver(self, name), ...args),
+      ]),
+    );
+
+    const { table } = defineClass(lua, wherigo, className, {
+      /** Takes the cartridge, with a container after it or not, or else a table of fields. */
+      construct(metatable, first, container) {
+        const object = objects.add(className, lua.newTable());
+        object.table.metatable = metatable;
+        object.table.set("ObjIndex", object.id);
+        if (className === "Zone") zones.add(object);
+        enrol(object);
+        const fields = isTable(first) && !objects.of(first) ? first.entries() : [];
+        const isHandler = ([, value]: [LuaValue, LuaValue]) => typeof value === "object" && !isTable(value);
+        // Handlers go in last, so that the first values fire no events.
+        for (const [key, value] of fields.filter((field) => !isHandler(field))) {
+          if (typeof key !== "number") assign(object, key, value);
+          else if (key === 2) container = value;
+        }
+        for (const [key, value] of fields.filter(isHandler)) assign(object, key, value);
+        if (objects.of(container)) objects.move(object, objects.of(container));
+        return object.table;
+      },
+      made(value) {
+        const object = objects.of(value);
+        return object !== undefined && (className === "ZObject" || object.className === className);
+      },
+      methods: boundMethods,
+      metamethods: {
+        __index(self, key) {
+          const object = objects.of(self);
+          const property = object && propertyOf(object, key);
+          if (property) return property.get(object);
+          return table.get(key) ?? classTables.get("ZObject")?.get(key);
+        },
+        __newindex(self, key, value) {
+          const object = objects.of(self);
+          if (object) assign(object, key, value);
+          else if (isTable(self)) self.set(key, value);
+        },
+      },
+    });
+    classTables.set(className, table);
+  }
+  defineCommand(world, wherigo);
+}

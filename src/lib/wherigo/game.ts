@@ -1,0 +1,44 @@
+import { createLuaState } from "@/src/lib/lua/lua-state";
+import type { Fix, Game, GameHost, GameProgram, OpenedGame } from "./game.types";
+import { fatalProblem } from "./problems";
+import { SaveError } from "./save-error";
+import { decodeSave, hashOf } from "./save-format";
+import { Session } from "./session";
+import { EMPTY_VIEW } from "./view";
+
+/** Stands in for a game whose program cannot even be loaded. */
+const unplayable: Game = {
+  view: EMPTY_VIEW,
+  send: () => ({ view: EMPTY_VIEW, effects: [] }),
+  nextTickInMs: () => undefined,
+  save() {
+    throw new SaveError("unsavable");
+  },
+};
+
+function createSession(program: GameProgram, hash: string, host: GameHost, fix: Fix) {
+  const lua = createLuaState({ chunk: program.chunk, now: () => host.now(), print: () => {} });
+  return new Session(lua, { ...program, hash }, host, fix);
+}
+
+/** Runs the cartridge's top level and `OnStart` at `fix`. One that fails comes back with a fatal problem. */
+export function startGame(program: GameProgram, host: GameHost, fix: Fix): OpenedGame {
+  try {
+    const game = createSession(program, hashOf(program.chunk), host, fix);
+    return { game, ...game.start() };
+  } catch (error) {
+    return {
+      game: unplayable,
+      view: EMPTY_VIEW,
+      effects: [{ type: "problem", problem: fatalProblem(error) }],
+    };
+  }
+}
+
+/** Loads what `save` gave, and runs `OnRestore` at `fix`. Throws `SaveError`. */
+export function restoreGame(program: GameProgram, host: GameHost, data: string, fix: Fix): OpenedGame {
+  const hash = hashOf(program.chunk);
+  const saved = decodeSave(data, hash);
+  const game = createSession(program, hash, host, fix);
+  return { game, ...game.restore(saved) };
+}

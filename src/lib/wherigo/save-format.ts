@@ -1,0 +1,140 @@
+import * as v from "valibot";
+import type { HeapSnapshot, LuaValue } from "@/src/lib/lua/lua.types";
+import { OBJECT_CLASSES } from "./objects";
+import { SaveError } from "./save-error";
+
+/** Raise it when an older app could not read a new save, and go on reading every older format. */
+const FORMAT = 1;
+
+/** Has a Lua value saved with the heap, and gives its index among the heap's roots. */
+export type Keep = (value: LuaValue) => number;
+
+const root = v.number();
+const media = v.optional(v.number());
+const coordinate = v.object({ lat: v.number(), lon: v.number() });
+const page = { text: v.string(), media };
+const promptBase = { id: v.number(), ...page };
+const labels = v.pipe(v.array(v.string()), v.readonly());
+
+const savedGame = v.object({
+  objects: v.pipe(
+    v.array(
+      v.object({
+        className: v.picklist(OBJECT_CLASSES),
+        table: root,
+        container: v.optional(v.number()),
+        visible: v.boolean(),
+        active: v.boolean(),
+        complete: v.boolean(),
+        correctState: v.string(),
+      }),
+    ),
+    v.nonEmpty(),
+  ),
+  zones: v.array(
+    v.object({
+      band: v.picklist([0, 1, 2, 3] as number[]),
+      claimedM: v.number(),
+      entered: v.boolean(),
+      lastSeen: v.optional(
+        v.object({
+          name: v.string(),
+          description: v.string(),
+          media,
+          icon: media,
+          place: coordinate,
+          points: v.pipe(v.array(coordinate), v.nonEmpty(), v.readonly()),
+          proximityM: v.number(),
+        }),
+      ),
+    }),
+  ),
+  timers: v.array(
+    v.object({
+      id: v.number(),
+      running: v.boolean(),
+      durationS: v.number(),
+      startTime: v.number(),
+      remainingMs: v.number(),
+    }),
+  ),
+  prompts: v.object({
+    lastId: v.number(),
+    stack: v.array(
+      v.object({
+        shown: v.variant("kind", [
+          v.object({ ...promptBase, kind: v.literal("message"), buttons: labels }),
+          v.object({ ...promptBase, kind: v.literal("choice"), choices: labels }),
+          v.object({ ...promptBase, kind: v.literal("text") }),
+        ]),
+        laterPages: v.array(v.object(page)),
+        receiver: root,
+        values: v.array(root),
+      }),
+    ),
+  }),
+  journal: v.array(
+    v.object({
+      at: v.number(),
+      kind: v.picklist(["message", "question", "answer", "zone", "note", "error"]),
+      ...page,
+      fleeting: v.optional(v.boolean()),
+    }),
+  ),
+  trail: v.object({ points: v.array(coordinate), spacingM: v.number() }),
+  detail: v.optional(v.object({ id: v.number(), listed: v.boolean() })),
+  statusText: v.string(),
+  commandCount: v.number(),
+  reportedErrors: v.array(v.string()),
+  completed: v.boolean(),
+  progress: v.number(),
+  // The Lua runtime checks its own part.
+  heap: v.custom<HeapSnapshot>((heap) => typeof heap === "object" && heap !== null),
+});
+
+export type SavedGame = v.InferOutput<typeof savedGame>;
+
+const versioned = v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)) });
+const header = v.object({ chunk: v.string(), checksum: v.string() });
+
+/**
+ * 64 bits that tell apart accidents, not forgeries. It takes four bytes a step because, without a JIT, SHA-256
+ * of a large cartridge would take longer than opening it.
+ */
+export function hashOf(bytes: Uint8Array): string {
+  const words = new Int32Array(Math.ceil(bytes.length / 4));
+  new Uint8Array(words.buffer).set(bytes);
+  const { imul } = Math;
+  let low = bytes.length;
+  let high = ~bytes.length;
+  for (let index = 0; index < words.length; index++) {
+    low = imul(low ^ words[index]!, 0x9e3779b1);
+    low ^= low >>> 15;
+    high = imul(high + low, 0x85ebca6b);
+    high ^= high >>> 13;
+  }
+  return [high, low].map((half) => (half >>> 0).toString(16).padStart(8, "0")).join("");
+}
+
+const checksumOf = (chunkHash: string, body: string) => hashOf(new TextEncoder().encode(chunkHash + body));
+
+/** Two lines of JSON: a header, then the game. */
+export function encodeSave(game: SavedGame, chunkHash: string): string {
+  const body = JSON.stringify(game);
+  const checksum = checksumOf(chunkHash, body);
+  return `${JSON.stringify({ format: FORMAT, chunk: chunkHash, checksum })}\n${body}`;
+}
+
+export function decodeSave(data: string, chunkHash: string): SavedGame {
+  try {
+    const [firstLine = "", body = ""] = data.split("\n", 2);
+    const head: unknown = JSON.parse(firstLine);
+    if (v.parse(versioned, head).format > FORMAT) throw new SaveError("newer-version");
+    const { chunk, checksum } = v.parse(header, head);
+    if (checksum !== checksumOf(chunk, body)) throw new SaveError("damaged");
+    if (chunk !== chunkHash) throw new SaveError("other-cartridge");
+    return v.parse(savedGame, JSON.parse(body));
+  } catch (error) {
+    throw error instanceof SaveError ? error : new SaveError("damaged", error);
+  }
+}

@@ -1,0 +1,149 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { setFlagsFromString } from "node:v8";
+import { runInNewContext } from "node:vm";
+import fc from "fast-check";
+import { destinationOf } from "@/src/lib/geo/sphere";
+import { createLuaState } from "@/src/lib/lua/lua-state";
+import { decodeSave, encodeSave, hashOf } from "./save-format";
+import { Session } from "./session";
+import { inlineProgram, playScript } from "./testing/inline";
+import { HOME, loadCartridge, Playthrough } from "./testing/playthrough";
+import { makeMove, randomMoves } from "./testing/random-play";
+
+const samplePath = join(__dirname, "../../../assets/sample/sauna-elf.gwc");
+const saveError = (kind) => expect.objectContaining({ name: "SaveError", kind });
+
+test("the sample is played to its end, with a restore at every step", async () => {
+  const play = new Playthrough((await loadCartridge(samplePath)).program);
+  const steps = [
+    () => play.goTo("Lakeside sauna"),
+    () => play.goTo("Whispering grove"),
+    () => play.answer("Koivu, the birch"),
+    () => play.run("Birch twigs", "Tie together", "Red yarn"),
+    () => play.goTo("Old jetty"),
+    () => play.answer("True"),
+    () => play.goTo("Lakeside sauna"),
+    () => play.wait(20_000),
+    () => play.goTo("Crooked pine"),
+    () => play.answer("LÖYLY "),
+  ];
+  for (const step of steps) {
+    play.resume({ sync: true, awayMs: 60_000 });
+    play.readMessages();
+    expect(play.view.completionCode).toBeUndefined();
+    step();
+  }
+  expect(play.view.completionCode).toBe("HYVATLOYLYT2345");
+  expect(play.view.tasks.every(({ complete }) => complete)).toBe(true);
+  expect(play.view.zones.map(({ entered }) => entered)).toEqual([true, true, true, true]);
+  expect(play.problems).toEqual([]);
+});
+
+test("random play through the sample with a restore at every step equals the unbroken run", async () => {
+  const { program } = await loadCartridge(samplePath);
+  let completions = 0;
+  fc.assert(
+    fc.property(randomMoves(160), (moves) => {
+      const [unbroken, resumed] = [new Playthrough(program), new Playthrough(program)];
+      for (const move of moves) {
+        makeMove(unbroken, move, ["löyly", "wrong"]);
+        makeMove(resumed, move, ["löyly", "wrong"]);
+        resumed.resume();
+        expect(resumed.view).toEqual(unbroken.view);
+        expect(resumed.game.nextTickInMs()).toBe(unbroken.game.nextTickInMs());
+      }
+      expect(resumed.effects).toEqual(unbroken.effects);
+      expect(unbroken.problems).toEqual([]);
+      if (unbroken.view.completionCode) completions++;
+    }),
+    { seed: 7, numRuns: 4, endOnFailure: true },
+  );
+  // Otherwise the later scenes would go untested.
+  expect(completions).toBeGreaterThan(0);
+});
+
+test("two hours of fixes and of messages every second leave memory flat and the save under 1 MB", () => {
+  setFlagsFromString("--expose-gc");
+  const collectGarbage = runInNewContext("gc");
+  const play = playScript(`
+    for i = 1, 10 do zone("Zone " .. i, i * 40, { OnEnter = function() visits = Player.ObjectLocation end }) end
+    Wherigo.MessageBox { Text = "The story begins." }
+    local seconds = 0
+    Wherigo.ZTimer { Type = "Interval", Duration = 1, OnTick = function()
+      seconds = seconds + 1
+      Wherigo.MessageBox { Text = seconds .. (" ä"):rep(100), Callback = function() end }
+    end }:Start()`);
+  play.answer();
+  const heapAfter = (fromS, toS) => {
+    for (let second = fromS; second < toS; second++) {
+      const onRoad = destinationOf(HOME, { distanceM: 210 + 200 * Math.sin(second / 100), bearing: 0 });
+      play.moveTo(destinationOf(onRoad, { distanceM: 4, bearing: second * 137 }));
+      play.wait(1000);
+    }
+    play.effects = [];
+    collectGarbage();
+    return process.memoryUsage().heapUsed;
+  };
+  const afterHalfAnHour = heapAfter(0, 1800);
+  expect(heapAfter(1800, 7200) - afterHalfAnHour).toBeLessThan(2_000_000);
+  expect(Buffer.byteLength(play.game.save({ sync: true }).data)).toBeLessThan(1_000_000);
+  expect(play.view.trail.length).toBeLessThanOrEqual(1000);
+  expect(play.view.journal[0].text).toBe("The story begins.");
+  expect(play.view.journal.at(-1).text).toMatch(/^7200 /);
+});
+
+describe("a save that cannot be used", () => {
+  const { program, game } = playScript(`zone("Pää", 0) Wherigo.MessageBox { Text = "Hei" }`);
+  const { data } = game.save({ sync: false });
+  const open =
+    (text, from = program) =>
+    () =>
+      new Playthrough(from, HOME, text);
+
+  test("any changed character or cut is damage", () => {
+    const afterFormat = fc.integer({ min: data.indexOf(","), max: data.length - 1 });
+    fc.assert(
+      fc.property(afterFormat, fc.integer({ min: 1, max: 127 }), (at, flip) => {
+        const changed = String.fromCharCode(data.charCodeAt(at) ^ flip);
+        expect(open(data.slice(0, at) + changed + data.slice(at + 1))).toThrow(saveError("damaged"));
+        expect(open(data.slice(0, at))).toThrow(saveError("damaged"));
+      }),
+      { seed: 3, numRuns: 300 },
+    );
+    for (const text of ["", "null", "{}", "[]\n[]"]) expect(open(text)).toThrow(saveError("damaged"));
+  });
+
+  test.each([
+    { heap: {} },
+    { objects: [] },
+    { zones: [] },
+    { journal: [{}] },
+    { timers: [{ id: 99, running: true, durationS: 1, startTime: 0, remainingMs: 1 }] },
+  ])("%j under a true checksum is damage too", (change) => {
+    const hash = hashOf(program.chunk);
+    expect(open(encodeSave({ ...decodeSave(data, hash), ...change }, hash))).toThrow(saveError("damaged"));
+  });
+
+  test("a newer format and another cartridge are told apart", async () => {
+    expect(open(data.replace(/"format":\d+/, '"format":99'))).toThrow(saveError("newer-version"));
+    expect(open(data, (await loadCartridge(samplePath)).program)).toThrow(saveError("other-cartridge"));
+  });
+});
+
+test("the names that saves refer to are all still there", () => {
+  const program = { ...inlineProgram(""), hash: "" };
+  const lua = createLuaState({ chunk: program.chunk, now: () => 0, print: () => {} });
+  const spies = [jest.spyOn(lua, "hostFunction"), jest.spyOn(lua, "builtinTable")];
+  new Session(
+    lua,
+    program,
+    { now: () => 0, platform: "", appVersion: "" },
+    { ...HOME, accuracyM: 5 },
+  ).start();
+  const names = spies.flatMap((spy) => spy.mock.calls.map(([name]) => name)).sort();
+  // Add new names to the file. Removing or renaming one breaks players' saves.
+  expect(names).toEqual(
+    readFileSync(join(__dirname, "fixtures/frozen/names.txt"), "utf8").trim().split("\n"),
+  );
+});

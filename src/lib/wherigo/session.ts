@@ -1,0 +1,269 @@
+import { LuaError } from "@/src/lib/lua/lua-error";
+import type { LuaState, LuaValue } from "@/src/lib/lua/lua.types";
+import { installApi } from "./api/install";
+import type {
+  Fix,
+  Game,
+  GameCommand,
+  GameHost,
+  GameProgram,
+  GameStep,
+  ObjectId,
+  ScriptProblem,
+} from "./game.types";
+import { isTruthy } from "./lua-values";
+import { fatalProblem, handlerProblem } from "./problems";
+import { SaveError } from "./save-error";
+import { encodeSave, type Keep, type SavedGame } from "./save-format";
+import { ViewBuilder } from "./view";
+import { World } from "./world";
+
+const START_LIMIT_MS = 30_000;
+const COMMAND_LIMIT_MS = 5_000;
+/** wherigo.com refuses a longer code. */
+const COMPLETION_CODE_LENGTH = 15;
+const REMEMBERED_ERRORS = 20;
+
+/**
+ * Who set a step off. An error that the world repeats on every tick or fix is reported only once, and what the
+ * cartridge does on being saved, restored or left is not progress.
+ */
+type Cause = "player" | "world" | "bookkeeping";
+
+const isUsable = ({ lat, lon }: Fix) => Math.abs(lat) <= 90 && Number.isFinite(lon);
+
+/** One game in progress, on a Lua state that has run nothing yet. */
+export class Session implements Game {
+  private readonly world: World;
+  private readonly views: ViewBuilder;
+  private readonly createPlayer: () => void;
+  private cause: Cause = "player";
+  private progress = 0;
+  private completed = false;
+  private reportedErrors: string[] = [];
+  private stopped = false;
+  private fixWhilePaused?: Fix;
+
+  constructor(
+    private readonly lua: LuaState,
+    private readonly program: GameProgram & { hash: string },
+    host: GameHost,
+    fix: Fix,
+  ) {
+    this.world = new World(lua, host, fix, (handler, error) => this.report(handlerProblem(handler, error)));
+    this.views = new ViewBuilder(this.world);
+    this.createPlayer = installApi(this.world, program, host).createPlayer;
+  }
+
+  get view() {
+    return this.views.view;
+  }
+
+  start(): GameStep {
+    const { lua, world } = this;
+    const work = () => {
+      this.createPlayer();
+      world.moveTo(world.fix);
+      world.events.runTopLevel(lua.main);
+      if (!world.objects.cartridge) throw new LuaError("the script makes no ZCartridge");
+      world.events.fire(world.objects.cartridge, "OnStart");
+      world.started = true;
+      world.zones.reviewSwitched();
+    };
+    return this.step("player", work, START_LIMIT_MS);
+  }
+
+  /** Throws `SaveError`. */
+  restore(saved: SavedGame): GameStep {
+    const { world } = this;
+    try {
+      const roots = this.lua.restore(saved.heap);
+      world.objects.restore(saved.objects, roots);
+      world.zones.restore(saved.zones);
+      world.timers.restore(saved.timers);
+      world.prompts.restore(saved.prompts, roots);
+    } catch (error) {
+      throw new SaveError("damaged", error);
+    }
+    world.journal.restore(saved.journal);
+    world.trail.restore(saved.trail);
+    const shown = world.objects.withId(saved.detail?.id);
+    world.detail = shown && { object: shown, listed: saved.detail?.listed ?? false };
+    world.statusText = saved.statusText;
+    world.commandCount = saved.commandCount;
+    world.started = true;
+    this.reportedErrors = saved.reportedErrors;
+    this.completed = saved.completed;
+    this.progress = saved.progress;
+
+    const work = () => {
+      world.moveTo(world.fix);
+      this.fireBehindPrompt("OnRestore");
+    };
+    return this.step("bookkeeping", work, START_LIMIT_MS);
+  }
+
+  send(command: GameCommand): GameStep {
+    const byWorld = command.type === "fix" || command.type === "tick" || command.type === "unpause";
+    const cause = command.type === "end" ? "bookkeeping" : byWorld ? "world" : "player";
+    return this.step(cause, () => this.perform(command));
+  }
+
+  nextTickInMs() {
+    return this.stopped ? undefined : this.world.timers.nextTickInMs();
+  }
+
+  save({ sync }: { sync: boolean }) {
+    const { world } = this;
+    const step = this.step("bookkeeping", () => sync && this.fireBehindPrompt("OnSync"));
+    if (this.stopped) throw new SaveError("unsavable", step.effects[0]);
+    // A request to save, made while saving, is served already.
+    const effects = step.effects.filter(({ type }) => type !== "checkpoint");
+    const roots: LuaValue[] = [];
+    const keep: Keep = (value) => roots.push(value) - 1;
+    try {
+      const saved: SavedGame = {
+        objects: world.objects.save(keep),
+        zones: world.zones.save(),
+        timers: world.timers.save(),
+        prompts: world.prompts.save(keep),
+        journal: world.journal.save(),
+        trail: world.trail.save(),
+        detail: world.detail && { id: world.detail.object.id, listed: world.detail.listed },
+        statusText: world.statusText,
+        commandCount: world.commandCount,
+        reportedErrors: this.reportedErrors,
+        completed: this.completed,
+        progress: this.progress,
+        heap: this.lua.snapshot(roots),
+      };
+      return { view: step.view, effects, data: encodeSave(saved, this.program.hash) };
+    } catch (error) {
+      throw new SaveError("unsavable", error);
+    }
+  }
+
+  private perform(command: GameCommand) {
+    const { world } = this;
+    switch (command.type) {
+      case "fix":
+        if (!isUsable(command.fix)) return;
+        if (world.clock.paused) this.fixWhilePaused = command.fix;
+        else world.moveTo(command.fix);
+        return;
+      case "answer":
+        if (world.prompts.answer(command.promptId, command.answer)) world.progressed = true;
+        return;
+      case "open":
+        return this.open(command.id);
+      case "command":
+        return this.runCommand(command.id, command.key, command.target);
+      case "claim":
+        return world.zones.claim(world.objects.withId(command.id));
+      case "tick":
+        return world.timers.tickDue();
+      case "pause":
+        world.clock.paused = true;
+        return;
+      case "unpause":
+        world.clock.paused = false;
+        if (this.fixWhilePaused) world.moveTo(this.fixWhilePaused);
+        this.fixWhilePaused = undefined;
+        return;
+      case "note":
+        return world.journal.add("note", command.text);
+      case "end":
+        return this.fireBehindPrompt("OnEnd");
+    }
+  }
+
+  private open(id: ObjectId) {
+    const { world } = this;
+    const object = world.objects.withId(id);
+    if (!object) return;
+    const reached = this.views.scene?.reaches(object);
+    if (reached && isTruthy(object.table.get("OnClick"))) world.events.fire(object, "OnClick");
+    else if (reached || world.zones.of(object)?.seen) world.showDetail(object);
+  }
+
+  /** Only what is on offer runs: the tap may come from a screen that the game has moved on from. */
+  private runCommand(id: ObjectId, key: string, targetId: ObjectId | undefined) {
+    const { events, objects } = this.world;
+    const object = objects.withId(id);
+    const offer = object && this.views.scene?.offersOn(object).find(({ view }) => view.key === key);
+    if (!offer) return;
+    const chosen = offer.view.with?.targets.find((target) => target.id === targetId);
+    if (offer.view.with && !chosen) return;
+    events.fire(offer.owner, offer.event, (offer.target ?? objects.withId(chosen?.id))?.table);
+  }
+
+  /** Whatever the handler shows comes first, and then the prompt that was open. */
+  private fireBehindPrompt(event: string) {
+    const { events, objects, prompts } = this.world;
+    prompts.hold();
+    if (objects.cartridge) events.fire(objects.cartridge, event);
+    events.drain();
+    prompts.release();
+  }
+
+  private step(cause: Cause, work: () => unknown, limitMs = COMMAND_LIMIT_MS): GameStep {
+    if (this.stopped) return { view: this.view, effects: [] };
+    const { world } = this;
+    const { events } = world;
+    this.cause = cause;
+    world.clock.advance();
+    world.progressed = false;
+    events.beginCommand();
+    try {
+      return this.lua.withDeadline(limitMs, () => {
+        let { entries } = events;
+        work();
+        events.drain();
+        if (cause === "bookkeeping") entries = events.entries;
+        world.zones.evaluate();
+        world.prompts.release();
+        world.progressed ||= events.entries !== entries;
+        return this.finishStep();
+      });
+    } catch (error) {
+      return this.stop(fatalProblem(error));
+    }
+  }
+
+  private finishStep(): GameStep {
+    const { world } = this;
+    if (!this.completed && isTruthy(world.objects.cartridge?.table.get("Complete"))) {
+      this.completed = true;
+      world.emit({ type: "completed" });
+    }
+    if (world.progressed) this.progress++;
+    const view = this.views.update({
+      progress: this.progress,
+      completionCode: this.completed
+        ? world.text(this.program.completionCode).slice(0, COMPLETION_CODE_LENGTH)
+        : undefined,
+    });
+    const effects = world
+      .takeEffects()
+      .filter((effect) => effect.type !== "screen" || effect.screen !== "detail" || view.detail);
+    return { view, effects };
+  }
+
+  private report(problem: ScriptProblem) {
+    const isKnown = this.reportedErrors.includes(problem.details);
+    if (isKnown && this.cause !== "player") return;
+    if (!isKnown) {
+      this.reportedErrors = [...this.reportedErrors, problem.details].slice(-REMEMBERED_ERRORS);
+      this.world.journal.add("error", `${problem.summary}\n${problem.details}`);
+    }
+    this.world.emit({ type: "problem", problem });
+  }
+
+  /** Nothing of the half-applied event is shown, and none of its effects is handed over. */
+  private stop(problem: ScriptProblem): GameStep {
+    this.stopped = true;
+    const entry = { at: this.world.clock.wallMs, kind: "error", text: problem.summary } as const;
+    this.views.view = { ...this.view, prompt: undefined, journal: [...this.view.journal, entry] };
+    return { view: this.view, effects: [{ type: "problem", problem }] };
+  }
+}

@@ -1,0 +1,65 @@
+import type { Fix, GameView, ObjectId, ZoneRange } from "./game.types";
+import { sameData } from "./same-data";
+import { Scene } from "./scene";
+import type { World } from "./world";
+
+export const EMPTY_VIEW: GameView = {
+  zones: [],
+  ranges: new Map<ObjectId, ZoneRange>(),
+  items: [],
+  inventory: [],
+  tasks: [],
+  emptyTexts: {},
+  statusText: "",
+  journal: [],
+  trail: [],
+  progress: 0,
+};
+
+/** Turns the world into a view after each command, and works only on the parts that can have changed. */
+export class ViewBuilder {
+  view = EMPTY_VIEW;
+  scene?: Scene;
+  private builtFor: unknown[] = [];
+  private measuredFrom?: Fix;
+
+  constructor(private readonly world: World) {}
+
+  update(rest: Pick<GameView, "progress" | "completionCode">): GameView {
+    const { world, view: earlier } = this;
+    const next = { ...earlier, ...rest };
+
+    if (!sameData(this.builtFor, this.sceneKey())) {
+      world.zones.reviewAll();
+      this.scene = new Scene(world);
+      this.scene.updateDetail();
+      Object.assign(next, this.scene.lists(earlier));
+      this.builtFor = this.sceneKey();
+      this.measuredFrom = undefined;
+    }
+    if (!sameData(this.measuredFrom, world.fix)) {
+      const ranges = world.zones.ranges();
+      if (!sameRanges(ranges, earlier.ranges)) next.ranges = ranges;
+      this.measuredFrom = world.fix;
+    }
+    next.prompt = world.prompts.current;
+    next.statusText = world.statusText;
+    next.journal = world.journal.entries;
+    next.trail = world.trail.points;
+
+    const parts = Object.keys(next) as (keyof GameView)[];
+    if (parts.some((part) => next[part] !== earlier[part])) this.view = next;
+    return this.view;
+  }
+
+  private sceneKey() {
+    const { events, zones, detail } = this.world;
+    return [events.entries, zones.changes, detail?.object.id];
+  }
+}
+
+function sameRanges(a: GameView["ranges"], b: GameView["ranges"]) {
+  if (a.size !== b.size) return false;
+  for (const [id, range] of a) if (!sameData(range, b.get(id))) return false;
+  return true;
+}

@@ -1,0 +1,95 @@
+import type { LuaError } from "@/src/lib/lua/lua-error";
+import type { LuaState, LuaValue } from "@/src/lib/lua/lua.types";
+import { Clock } from "./clock";
+import { Events } from "./events";
+import type { Fix, GameEffect, GameHost, ObjectView } from "./game.types";
+import { Journal } from "./journal";
+import { createTextReader } from "./lua-values";
+import { type GameObject, isThing, Objects } from "./objects";
+import { type Viewpoint, viewpointAt } from "./outline";
+import { samePlace } from "./places";
+import { Prompts } from "./prompts";
+import { Timers } from "./timers";
+import { Trail } from "./trail";
+import { Zones } from "./zones";
+
+/** All the state of one game that lies outside the Lua heap. Its parts reach each other through it. */
+export class World {
+  readonly text: (value: LuaValue) => string;
+  readonly clock: Clock;
+  readonly objects: Objects;
+  readonly events: Events;
+  readonly journal: Journal;
+  readonly trail = new Trail();
+  readonly zones = new Zones(this);
+  readonly timers = new Timers(this);
+  readonly prompts = new Prompts(this);
+
+  viewpoint: Viewpoint;
+  statusText = "";
+  /** The object on show. Once it has been `listed` it is shown only while it is in a list. */
+  detail?: { object: GameObject; listed: boolean };
+  /** How many ZCommands have been made. */
+  commandCount = 0;
+  /** Zones are not looked at until `OnStart` has laid them out. */
+  started = false;
+  /** The current command has changed something worth saving. */
+  progressed = false;
+  private effects = new Map<string, GameEffect>();
+
+  constructor(
+    readonly lua: LuaState,
+    host: GameHost,
+    public fix: Fix,
+    failed: (handler: string, error: LuaError) => void,
+  ) {
+    this.text = createTextReader(lua);
+    this.clock = new Clock(() => host.now());
+    this.objects = new Objects(lua);
+    this.journal = new Journal(this.clock);
+    this.events = new Events(lua, { failed, ended: () => this.started && this.zones.reviewSwitched() });
+    this.viewpoint = viewpointAt(fix);
+  }
+
+  readonly looks = ({ table }: GameObject): Pick<ObjectView, "name" | "description" | "media" | "icon"> => {
+    const media = this.objects.mediaIn(table.get("Media"));
+    const icon = this.objects.mediaIn(table.get("Icon"));
+    return {
+      name: this.text(table.get("Name")),
+      description: this.text(table.get("Description")),
+      ...(media !== undefined && { media }),
+      ...(icon !== undefined && { icon }),
+    };
+  };
+
+  moveTo(fix: Fix) {
+    if (!samePlace(fix, this.viewpoint.place)) this.viewpoint = viewpointAt(fix);
+    this.fix = fix;
+    this.trail.add(fix);
+  }
+
+  /** Whether the player may be shown an object's details. */
+  isShowable(object: GameObject): boolean {
+    const { className, visible, active } = object;
+    if (className === "Zone" || className === "ZTask") return visible && active;
+    return visible && isThing(object);
+  }
+
+  showDetail(object: GameObject) {
+    this.detail = { object, listed: false };
+    this.emit({ type: "screen", screen: "detail" });
+  }
+
+  /** Of equal effects in one step only the last counts, and so it is with screens. */
+  emit(effect: GameEffect) {
+    const key = effect.type === "screen" ? effect.type : JSON.stringify(effect);
+    this.effects.delete(key);
+    this.effects.set(key, effect);
+  }
+
+  takeEffects(): GameEffect[] {
+    const effects = [...this.effects.values()];
+    this.effects.clear();
+    return effects;
+  }
+}
