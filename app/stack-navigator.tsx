@@ -27,6 +27,7 @@ export function StackNavigator() {
         getComponent={() => require("./cartridge").default}
         options={{ title: "Cartridge" }}
       />
+      <Stack.Screen name="Play" getComponent={() => require("./play").default} />
       <Stack.Screen
         name="ToolsOverGame"
         getComponent={() => require("./tools-over-game").default}

@@ -11,6 +11,7 @@ export const appLinks: LinkingOptions<StackRoutes> = {
     screens: {
       ...Object.fromEntries(TOOLS.map(({ id }) => [toolRoute(id), toolRoute(id)])),
       Cartridge: "cartridges/:cartridgeId",
+      Play: "cartridges/:cartridgeId/play",
       ToolsOverGame: "tools/over-game",
       Tabs: {
         screens: {

@@ -11,6 +11,7 @@ export type TabRoutes = {
 export type StackRoutes = ToolRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Cartridge: { cartridgeId: string };
+  Play: { cartridgeId: string };
   /** The tools hub above the play screen, so that Back returns to the game. */
   ToolsOverGame: undefined;
 };

@@ -7,14 +7,14 @@ import { useNotices } from "@/src/features/notices/notices.store";
 export function QuestionDialog() {
   const question = useNotices((notices) => notices.questions[0]);
   if (!question) return null;
-  const { id, title, message, choices, cancelLabel = "Cancel", settle } = question;
+  const { id, title, message, choices, alike, cancelLabel = "Cancel", settle } = question;
   const actions = (
     <>
       {choices.map(({ value, label, danger }, index) => (
         <Button
           key={value}
           label={label}
-          kind={danger ? "danger" : index === 0 ? "filled" : "outline"}
+          kind={danger ? "danger" : index === 0 && !alike ? "filled" : "outline"}
           onPress={() => settle(index)}
         />
       ))}

@@ -12,6 +12,8 @@ interface DialogProps {
   onDismiss(): void;
   /** A button beside the title. */
   headAction?: ReactNode;
+  /** When it changes, the content starts again from its top. */
+  page?: number;
   /** Scrolls. */
   children?: ReactNode;
   /** Buttons, which stay in view under the content. */
@@ -27,7 +29,7 @@ export function Dialog({ title, onDismiss, ...card }: DialogProps) {
   );
 }
 
-function DialogCard({ title, headAction, children, actions }: Omit<DialogProps, "onDismiss">) {
+function DialogCard({ title, headAction, page, children, actions }: Omit<DialogProps, "onDismiss">) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -42,6 +44,7 @@ function DialogCard({ title, headAction, children, actions }: Omit<DialogProps, 
           </View>
           {children && (
             <ScrollView
+              key={page}
               tabIndex={0}
               style={styles.scroll}
               contentContainerStyle={styles.content}

@@ -13,6 +13,8 @@ export interface Question<Value extends string = string> {
   message?: string;
   /** Top to bottom. Only the first is filled, unless it is dangerous. */
   choices: readonly { value: Value; label: string; danger?: boolean }[];
+  /** The choices are equals, so none is filled. */
+  alike?: boolean;
   /** The button that gives no answer, as Back and Escape do. */
   cancelLabel?: string;
 }

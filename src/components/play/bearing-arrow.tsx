@@ -1,0 +1,23 @@
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useHeading } from "@/src/services/location/heading";
+import { useColors } from "@/src/theme/look";
+
+/** Points along a true bearing as the phone is held, or with north up where there is no compass. */
+export function BearingArrow({ bearing, size }: { bearing: number; size: number }) {
+  const heading = useHeading(true) ?? 0;
+  const { accent } = useColors();
+  return (
+    <View aria-hidden testID="bearing-arrow" style={{ transform: [{ rotate: `${bearing - heading}deg` }] }}>
+      <Svg width={size} height={size} viewBox="-12 -12 24 24">
+        <Path
+          d="M0 -10.5L7.5 8L0 4L-7.5 8Z"
+          fill={accent}
+          stroke={accent}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { CoordinateText } from "@/src/components/tools/coordinate-text";
+import { AppText } from "@/src/components/ui/app-text";
+import { Button } from "@/src/components/ui/button";
+import { Card } from "@/src/components/ui/card";
+import { CopyButton } from "@/src/components/ui/copy-button";
+import { IconButton } from "@/src/components/ui/icon-button";
+import { Pill } from "@/src/components/ui/pill";
+import { Row } from "@/src/components/ui/row";
+import { showInMaps } from "@/src/features/notices/notices.actions";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { usePlay } from "@/src/features/play/play.store";
+import { formatDmm } from "@/src/lib/geo/format";
+import type { ObjectView } from "@/src/lib/wherigo/game.types";
+import { space } from "@/src/theme/tokens";
+import { CommandButtons } from "./command-buttons";
+import { Guidance } from "./guidance";
+import { MediaPicture } from "./media-picture";
+import { nameOf, statusOf } from "./object-status";
+
+export function ObjectDetail({ session, object }: { session: PlaySession; object: ObjectView }) {
+  const practice = usePlay((state) => state.practice);
+  const { place, description, media, kind } = object;
+  const name = nameOf(object);
+  const { words, tone, icon } = statusOf(object);
+  const way = place && (
+    <>
+      <Guidance session={session} object={object} />
+      {practice && (
+        <Button
+          kind="outline"
+          icon="footsteps-outline"
+          label="Walk there"
+          onPress={() => session.walkTo(place)}
+        />
+      )}
+    </>
+  );
+  return (
+    <ScrollView testID="object-detail" contentContainerStyle={styles.detail}>
+      <View style={styles.head}>
+        <IconButton
+          icon="chevron-back"
+          label="Return to the list"
+          onPress={() => usePlay.setState({ detailId: undefined })}
+        />
+        <View style={styles.titles}>
+          <AppText role="heading" aria-level={2} variant="title" style={styles.name}>
+            {name}
+          </AppText>
+          {words && <Pill label={words} icon={icon} tone={tone} />}
+        </View>
+      </View>
+      <View style={styles.body}>
+        {kind === "zone" && way}
+        <MediaPicture cartridgeId={session.cartridgeId} media={media} name={name} maxHeight={180} />
+        {!!description && <CoordinateText reading text={description} />}
+        <CommandButtons session={session} object={object} />
+        {kind !== "zone" && way}
+        {place && (
+          <Card flush>
+            <Row
+              title={formatDmm(place)}
+              style={styles.coordinates}
+              trailing={<CopyButton text={formatDmm(place)} subject="coordinates" />}
+            />
+            <Row
+              icon="map-outline"
+              tone="accent"
+              title="Open in Maps"
+              trailing={null}
+              onPress={() => showInMaps(place, name)}
+            />
+          </Card>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { paddingBottom: space.lg },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.xs,
+    paddingRight: space.lg,
+    paddingTop: space.xs,
+  },
+  titles: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+  body: { gap: space.md, paddingHorizontal: space.lg },
+  coordinates: { paddingVertical: space.xs, paddingRight: space.xs },
+});

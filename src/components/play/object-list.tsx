@@ -1,0 +1,48 @@
+import { FlashList } from "@shopify/flash-list";
+import { ScrollView, StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { AppText } from "@/src/components/ui/app-text";
+import { listedObjects } from "@/src/features/play/play.panel";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { usePlay } from "@/src/features/play/play.store";
+import type { ListName } from "@/src/lib/wherigo/game.types";
+import { space } from "@/src/theme/tokens";
+import { ObjectRow } from "./object-row";
+
+const EMPTY_TEXTS: Record<ListName, string> = {
+  locations: "There is nowhere to go just now. Look at your items, inventory and tasks.",
+  items: "You see nothing here. Things and characters appear as you come near them.",
+  inventory: "You carry nothing yet.",
+  tasks: "You have no tasks just now.",
+};
+
+export function ObjectList({ session }: { session: PlaySession }) {
+  const list = usePlay((state) => state.list);
+  const objects = usePlay(useShallow(({ view }) => (view ? listedObjects(view, list) : [])));
+  const ownWords = usePlay(({ view }) => view?.emptyTexts[list]);
+  if (objects.length === 0)
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+        <AppText variant="row" tone="muted" style={styles.emptyText}>
+          {ownWords || EMPTY_TEXTS[list]}
+        </AppText>
+      </ScrollView>
+    );
+  return (
+    <FlashList
+      key={list}
+      testID={`list-${list}`}
+      data={objects}
+      keyExtractor={({ id }) => String(id)}
+      // The nearest place belongs at the top, also when it has just overtaken another.
+      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={80}
+      renderItem={({ item }) => <ObjectRow session={session} object={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, justifyContent: "center", padding: space.xl },
+  emptyText: { textAlign: "center" },
+});

@@ -1,0 +1,83 @@
+import { Image } from "expo-image";
+import { View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Icon } from "@/src/components/ui/icon";
+import { Tappable } from "@/src/components/ui/tappable";
+import { useCartridgeMedia } from "@/src/features/cartridges/cartridges.hooks";
+import { openObject, useWayTo } from "@/src/features/play/play.hooks";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { formatDistance } from "@/src/lib/geo/format";
+import type { ObjectView } from "@/src/lib/wherigo/game.types";
+import { stylesFor, useColors } from "@/src/theme/look";
+import { wash } from "@/src/theme/palette";
+import { corner, space, TARGET } from "@/src/theme/tokens";
+import { BearingArrow } from "./bearing-arrow";
+import { nameOf, statusOf } from "./object-status";
+
+export function ObjectRow({ session, object }: { session: PlaySession; object: ObjectView }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { icon, tone, words } = statusOf(object);
+  const picture = useCartridgeMedia(session.cartridgeId, words ? undefined : (object.icon ?? object.media));
+  const detail = words ?? object.commands.map(({ text }) => text).join(" · ");
+  return (
+    <Tappable onPress={() => openObject(session, object.id)} style={styles.row}>
+      <View style={[styles.picture, { backgroundColor: wash(colors[tone]) }]}>
+        {picture?.kind === "image" ? (
+          <Image source={picture.uri} recyclingKey={picture.uri} alt="" aria-hidden style={styles.picture} />
+        ) : (
+          <Icon name={icon} size={24} tone={tone} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.words}>
+          <AppText variant="strong">{nameOf(object)}</AppText>
+          {!!detail && (
+            <AppText variant="small" tone="muted" numberOfLines={2}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {object.place && <Way object={object} />}
+      </View>
+      {!object.place && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </Tappable>
+  );
+}
+
+function Way({ object }: { object: ObjectView }) {
+  const styles = useStyles();
+  const way = useWayTo(object);
+  if (!way) return null;
+  return (
+    <View style={styles.way}>
+      <AppText variant="strong" tone={way.inside ? "success" : "text"} tabular>
+        {way.inside ? "Here" : formatDistance(way.distanceM)}
+      </AppText>
+      {way.inside ? <Icon name="locate" tone="success" /> : <BearingArrow bearing={way.bearing} size={20} />}
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  picture: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: corner.md,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  // With large text the distance drops below the name.
+  texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  way: { flexDirection: "row", alignItems: "center", gap: space.sm },
+}));

@@ -1,0 +1,167 @@
+import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { SegmentedTabs } from "@/src/components/ui/segmented-tabs";
+import { Tappable } from "@/src/components/ui/tappable";
+import { objectById } from "@/src/features/play/play.panel";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { showList, usePlay } from "@/src/features/play/play.store";
+import type { ListName } from "@/src/lib/wherigo/game.types";
+import { coveredProps } from "@/src/services/layer-focus";
+import { stylesFor } from "@/src/theme/look";
+import { corner, systemTextScale, TARGET } from "@/src/theme/tokens";
+import { ObjectDetail } from "./object-detail";
+import { ObjectList } from "./object-list";
+
+const LIST_LABELS: Record<ListName, string> = {
+  locations: "Locations",
+  items: "Items",
+  inventory: "Inventory",
+  tasks: "Tasks",
+};
+const [PEEK, HALF, TALL] = [0, 1, 2];
+const GRIP_HEIGHT = 20;
+/** Room above the tall sheet, for the GPS chip and a prompt's reminder. */
+const MAP_SLIVER = 116;
+
+/** The sheet gives its handle no props of ours. */
+const HeadContext = createContext({ index: HALF, onHeight: (_height: number) => {} });
+
+interface PlaySheetProps {
+  session: PlaySession;
+  stageHeight: number;
+  onCover(height: number): void;
+}
+
+export function PlaySheet({ session, stageHeight, onCover }: PlaySheetProps) {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const [index, setIndex] = useState(HALF);
+  const [headHeight, setHeadHeight] = useState(GRIP_HEIGHT + TARGET);
+  const detail = usePlay(({ view, detailId }) => view && objectById(view, detailId));
+  const sheetCalls = usePlay((state) => state.sheetCalls);
+
+  const tall = Math.max(headHeight + 2, stageHeight - MAP_SLIVER);
+  const half = Math.min(
+    tall - 1,
+    headHeight + Math.round(Math.max(stageHeight * 0.3, 132 * systemTextScale())),
+  );
+  const heights = [headHeight, half, tall];
+  const covered = heights[index] ?? half;
+  useEffect(() => onCover(covered), [covered, onCover]);
+
+  // A thing is read and handled, so it gets room. A place is walked to, so the map stays.
+  const showWhatWasCalled = useEffectEvent(() => {
+    const wanted = detail && detail.kind !== "zone" && detail.media !== undefined ? TALL : HALF;
+    if (detail || index === PEEK) sheet.current?.snapToIndex(wanted);
+  });
+  useEffect(() => {
+    if (sheetCalls > 0) showWhatWasCalled();
+  }, [sheetCalls]);
+
+  const hasDetail = !!detail;
+  const giveMapBack = useEffectEvent(() => index === TALL && sheet.current?.snapToIndex(HALF));
+  useEffect(() => {
+    if (!hasDetail) giveMapBack();
+  }, [hasDetail]);
+
+  // The content is as tall as what shows of it, so that it scrolls to its end at any height of the sheet.
+  const top = useSharedValue(stageHeight - half);
+  const body = useAnimatedStyle(
+    () => ({ height: Math.max(half, stageHeight - top.get()) - headHeight }),
+    [half, stageHeight, headHeight],
+  );
+
+  return (
+    <HeadContext value={{ index, onHeight: setHeadHeight }}>
+      <BottomSheet
+        ref={sheet}
+        index={HALF}
+        snapPoints={heights}
+        animatedPosition={top}
+        onChange={(settled) => settled >= 0 && setIndex(settled)}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enableContentPanningGesture={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        style={styles.sheet}
+        handleComponent={SheetHead}
+      >
+        <Animated.View style={body} {...coveredProps(index === PEEK)}>
+          {detail ? (
+            <ObjectDetail key={detail.id} session={session} object={detail} />
+          ) : (
+            <ObjectList session={session} />
+          )}
+        </Animated.View>
+      </BottomSheet>
+    </HeadContext>
+  );
+}
+
+/** The grip and the tabs. Dragging either moves the sheet; pressing the grip does so without a drag. */
+function SheetHead() {
+  const styles = useStyles();
+  const { snapToIndex } = useBottomSheet();
+  const { index, onHeight } = useContext(HeadContext);
+  const list = usePlay((state) => state.list);
+  const marked = usePlay((state) => state.marked);
+  const segments = (Object.keys(LIST_LABELS) as ListName[]).map((value) => ({
+    value,
+    label: LIST_LABELS[value],
+    marked: marked.includes(value),
+  }));
+  return (
+    <View
+      style={styles.head}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(Math.round(layout.height))}
+    >
+      <Tappable
+        aria-label={index === TALL ? "Lower the lists" : "Raise the lists"}
+        onPress={() => snapToIndex(index === TALL ? PEEK : index + 1)}
+        style={styles.grip}
+        pressedStyle={styles.gripPressed}
+      >
+        <View style={styles.gripBar} />
+      </Tappable>
+      <SegmentedTabs
+        label="Lists"
+        segments={segments}
+        value={list}
+        onChange={(chosen) => {
+          showList(chosen);
+          if (index === PEEK) snapToIndex(HALF);
+        }}
+      />
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  sheet: {
+    marginHorizontal: -1,
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+  },
+  head: { paddingTop: GRIP_HEIGHT },
+  // Its target reaches up over the map, so that it takes little of the sheet.
+  grip: {
+    position: "absolute",
+    top: GRIP_HEIGHT - TARGET,
+    alignSelf: "center",
+    width: 96,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingBottom: 7,
+  },
+  gripPressed: { opacity: 0.5 },
+  gripBar: { width: 40, height: 5, borderRadius: corner.pill, backgroundColor: colors.outline },
+}));

@@ -1,0 +1,89 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import { Banner } from "@/src/components/ui/banner";
+import { Button } from "@/src/components/ui/button";
+import { saveGame } from "@/src/features/play/play.leaving";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { setPromptAside, usePlay } from "@/src/features/play/play.store";
+import { stylesFor } from "@/src/theme/look";
+import { corner, space } from "@/src/theme/tokens";
+
+const STATUS_SHOWN_MS = 8000;
+
+/** What floats just above the sheet: a failed save, the cartridge's status line, and a prompt that was set aside. */
+export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: number | undefined }) {
+  const styles = useStyles();
+  const saveFailing = usePlay((state) => state.saveFailing);
+  const status = usePlay((state) => state.view?.statusText);
+  const waiting = usePlay((state) => (state.promptAside ? state.view?.prompt?.kind : undefined));
+  return (
+    <View style={[styles.strip, bottom === undefined ? styles.onTop : { bottom }]}>
+      {saveFailing && (
+        <View style={styles.alert}>
+          <Banner
+            tone="danger"
+            title="Your progress is not being saved"
+            detail="Storage may be full. Your previous save is untouched."
+            action={{ label: "Try again", onPress: () => void saveGame(session) }}
+          />
+        </View>
+      )}
+      {!!status && <StatusLine key={status} text={status} />}
+      {waiting && bottom !== undefined && (
+        <Button
+          icon={waiting === "message" ? "chatbubble-ellipses" : "help-circle"}
+          label={waiting === "message" ? "Open the message" : "Open the question"}
+          onPress={() => setPromptAside(false)}
+          style={styles.reminder}
+        />
+      )}
+    </View>
+  );
+}
+
+function StatusLine({ text }: { text: string }) {
+  const styles = useStyles();
+  const [shown, setShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(false), STATUS_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!shown) return null;
+  return (
+    <View role="status" style={styles.status}>
+      <AppText variant="label" tone="onNight" numberOfLines={4}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  strip: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    gap: space.sm,
+    padding: space.sm,
+    pointerEvents: "box-none",
+  },
+  onTop: { top: 0 },
+  alert: {
+    alignSelf: "stretch",
+    borderRadius: corner.md,
+    borderWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: colors.page,
+  },
+  status: {
+    maxWidth: "80%",
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: corner.md,
+    backgroundColor: colors.toast,
+    pointerEvents: "none",
+  },
+  reminder: { borderRadius: corner.pill },
+}));

@@ -1,0 +1,107 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { CoordinateText } from "@/src/components/tools/coordinate-text";
+import { Button } from "@/src/components/ui/button";
+import { Dialog } from "@/src/components/ui/dialog";
+import { Field } from "@/src/components/ui/field";
+import { IconButton } from "@/src/components/ui/icon-button";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { setPromptAside, usePlay } from "@/src/features/play/play.store";
+import type { Prompt } from "@/src/lib/wherigo/game.types";
+import { announce } from "@/src/services/announce";
+import { space } from "@/src/theme/tokens";
+import { MediaPicture } from "./media-picture";
+
+/** The second half of a double tap, or a tap meant for the map, must not answer a prompt that has just appeared. */
+const SETTLING_MS = 300;
+
+export function PromptCard({ session, prompt }: { session: PlaySession; prompt: Prompt }) {
+  const canReplay = usePlay((state) => state.canReplay);
+  const { id, text, media, kind } = prompt;
+  const answers = usePlay((state) => state.answers);
+  const [settledAfter, setSettledAfter] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledAfter(answers), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [answers]);
+
+  // The card itself takes the focus when it opens; this reads out each later page.
+  const [firstId] = useState(id);
+  const laterText = id === firstId ? "" : text;
+  useEffect(() => {
+    if (laterText) announce(laterText);
+  }, [laterText]);
+
+  const answer = (value: number | string) =>
+    session.runner?.send({ type: "answer", promptId: id, answer: value });
+  const setAside = () => setPromptAside(true);
+  return (
+    <Dialog
+      title={kind === "message" ? "Message" : "Question"}
+      page={answers}
+      onDismiss={setAside}
+      headAction={
+        <>
+          {canReplay && (
+            <IconButton
+              icon="volume-medium-outline"
+              tone="accent"
+              label="Replay the sound"
+              onPress={() => session.runner?.speaker.replay()}
+            />
+          )}
+          <Button
+            compact
+            kind="plain"
+            icon="chevron-down"
+            label="Set aside"
+            onPress={setAside}
+            style={styles.aside}
+          />
+        </>
+      }
+      actions={
+        <View style={[styles.answers, settledAfter !== answers && styles.settling]}>
+          {prompt.kind === "text" ? (
+            <TextAnswer onAnswer={answer} />
+          ) : (
+            (prompt.kind === "message" ? prompt.buttons : prompt.choices).map((label, index) => (
+              <Button
+                key={index}
+                label={label}
+                kind={kind === "message" && index === 0 ? "filled" : "outline"}
+                onPress={() => answer(index)}
+              />
+            ))
+          )}
+        </View>
+      }
+    >
+      <MediaPicture cartridgeId={session.cartridgeId} media={media} maxHeight={260} />
+      {!!text && <CoordinateText testID="prompt-text" reading text={text} />}
+    </Dialog>
+  );
+}
+
+/** Only the button answers: the keyboard's own key just puts the keyboard away. */
+function TextAnswer({ onAnswer }: { onAnswer(text: string): void }) {
+  const draft = usePlay((state) => state.draft);
+  return (
+    <>
+      <Field
+        label="Your answer"
+        value={draft}
+        onChangeText={(typed) => usePlay.setState({ draft: typed })}
+        returnKeyType="done"
+        autoComplete="off"
+      />
+      <Button label="Answer" onPress={() => onAnswer(draft)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: { flexShrink: 1, paddingHorizontal: space.sm },
+  answers: { gap: space.sm },
+  settling: { pointerEvents: "none" },
+});

@@ -1,0 +1,98 @@
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LocationDenied } from "@/src/components/location/location-denied";
+import { Button } from "@/src/components/ui/button";
+import { EmptyState, Loading } from "@/src/components/ui/empty-state";
+import type { PlaySession } from "@/src/features/play/play.session";
+import { usePlay } from "@/src/features/play/play.store";
+import { whenSaved } from "@/src/features/saves/saves.words";
+import { formatDistance } from "@/src/lib/geo/format";
+import { stylesFor } from "@/src/theme/look";
+import { corner, space } from "@/src/theme/tokens";
+
+interface WaitingPanelProps {
+  session: PlaySession;
+  denied: boolean;
+  onCover(height: number): void;
+}
+
+/** Stands in the sheet's place while the game cannot be played, and says why. */
+export function WaitingPanel({ session, denied, onCover }: WaitingPanelProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const needsPosition = usePlay(
+    ({ phase, practice }) => !practice && (phase === "locating" || phase === "playing"),
+  );
+  return (
+    <View style={styles.panel} onLayout={({ nativeEvent: { layout } }) => onCover(layout.height)}>
+      <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
+        <Reason session={session} denied={denied} />
+        {session.canPractise && needsPosition && (
+          <Button
+            kind="plain"
+            icon="footsteps-outline"
+            label="Take a practice walk instead"
+            onPress={() => session.setPractice(true)}
+            style={styles.practice}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+function Reason({ session, denied }: Omit<WaitingPanelProps, "onCover">) {
+  const phase = usePlay((state) => state.phase);
+  const failure = usePlay((state) => state.failure);
+  const accuracyM = usePlay((state) => state.position?.accuracyM);
+
+  if (failure) {
+    const { title, detail, earlier } = failure;
+    return (
+      <EmptyState icon="alert-circle-outline" title={title} hint={detail}>
+        {earlier && (
+          <Button
+            label={`Open the save before it, from ${whenSaved(earlier)}`}
+            onPress={() => void session.open(earlier)}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+  if (denied)
+    return (
+      <LocationDenied reason="A cartridge is played by walking, so it needs your position. Play and its timers are paused until you allow it. Your position stays on this device." />
+    );
+  if (phase !== "locating") return <Loading label="Opening the cartridge…" />;
+  if (accuracyM === undefined)
+    return <Loading label="The game begins as soon as your position is known. Open sky helps." />;
+  return (
+    <EmptyState
+      icon="radio-outline"
+      title="Your position is still rough"
+      hint={`It is known to ±${formatDistance(accuracyM)}, and the cartridge may lay out its places round it. The game begins when it improves.`}
+    >
+      <Button
+        kind="outline"
+        label="Start anyway"
+        onPress={() => session.startIfLocated({ evenIfRough: true })}
+      />
+    </EmptyState>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  panel: {
+    position: "absolute",
+    left: -1,
+    right: -1,
+    bottom: -1,
+    maxHeight: "80%",
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+  },
+  practice: { alignSelf: "center", marginTop: -space.md, marginBottom: space.md },
+}));

@@ -1,0 +1,15 @@
+import { SwitchRow } from "@/src/components/ui/row";
+import { usePlayPrefs } from "@/src/features/play/play.prefs";
+
+export function PracticeSwitch({ onChange }: { onChange(on: boolean): void }) {
+  const on = usePlayPrefs((prefs) => prefs.practiceWalk);
+  return (
+    <SwitchRow
+      icon="footsteps-outline"
+      title="Practice walk"
+      detail="Tap the map to move, with no GPS."
+      value={on}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type {
+  GameCommand,
+  GameStep,
+  GameView,
+  ListName,
+  ObjectId,
+  ObjectView,
+} from "@/src/lib/wherigo/game.types";
+import { withList } from "./play.store";
+import type { PlayState } from "./play.types";
+
+const LISTS = { locations: "zones", items: "items", inventory: "inventory", tasks: "tasks" } as const;
+const FARTHER_THAN_ANYWHERE_M = 1e8;
+
+/** What a player would notice in a list. A zone that only moves, or is walked into, is no news. */
+const entriesOf = (view: GameView, list: ListName): string[] =>
+  view[LISTS[list]]
+    .filter((object) => !("open" in object) || object.open)
+    .map((object) => `${object.id} ${object.name} ${"complete" in object && object.complete}`);
+
+function changedLists(before: GameView | undefined, after: GameView) {
+  return (Object.keys(LISTS) as ListName[]).filter((list) => {
+    if (before?.[LISTS[list]] === after[LISTS[list]]) return false;
+    const entries = entriesOf(after, list);
+    return entries.length > 0 && entries.join() !== (before && entriesOf(before, list).join());
+  });
+}
+
+/** An object that the player can look at: one that is visible now, or a zone that once was. */
+export const objectById = (view: GameView, id: ObjectId | undefined): ObjectView | undefined =>
+  id === undefined
+    ? undefined
+    : (view.zones.find((zone) => zone.id === id) ?? (view.detail?.id === id ? view.detail : undefined));
+
+const closedInStep = (id: ObjectId | undefined, before: GameView | undefined, after: GameView) =>
+  id !== undefined &&
+  before?.zones !== after.zones &&
+  !!before?.zones.some((zone) => zone.id === id && zone.open) &&
+  !after.zones.some((zone) => zone.id === id && zone.open);
+
+const isListed = (view: GameView | undefined, id: ObjectId | undefined) =>
+  !!view && [view.items, view.inventory].some((things) => things.some((thing) => thing.id === id));
+
+/** How the sheet and the prompt follow a step of the game. */
+export function panelAfter(
+  state: PlayState,
+  { view, effects }: GameStep,
+  cause?: GameCommand["type"],
+): PlayState {
+  const before = state.view;
+  let next: PlayState = { ...state, view };
+
+  const leftTheLists = isListed(before, next.detailId) && !isListed(view, next.detailId);
+  if (leftTheLists || closedInStep(next.detailId, before, view) || !objectById(view, next.detailId))
+    next.detailId = undefined;
+  if (closedInStep(next.chosenId, before, view)) next.chosenId = undefined;
+
+  for (const effect of effects) {
+    if (effect.type !== "screen") continue;
+    if (effect.screen === "main") next.detailId = undefined;
+    else if (effect.screen !== "detail") next = { ...next, ...withList(next, effect.screen) };
+    else if (view.detail)
+      next = {
+        ...next,
+        detailId: view.detail.id,
+        chosenId: view.detail.place ? view.detail.id : next.chosenId,
+      };
+    if (effect.screen !== "main") next.sheetCalls++;
+  }
+
+  const news = changedLists(before, view).filter((list) => list !== next.list && !next.marked.includes(list));
+  if (news.length > 0) next.marked = [...next.marked, ...news];
+
+  if (view.prompt?.id !== before?.prompt?.id) {
+    // A timer that replaces its prompt again and again must neither trap the player nor wipe what they type.
+    next.promptAside = state.promptAside && cause === "tick" && !!view.prompt;
+    if (cause === "answer") next.answers++;
+    if (cause === "answer" || view.prompt?.kind !== "text") next.draft = "";
+  }
+  return next;
+}
+
+/** A list in the order that the sheet shows it: open places by distance, then closed ones; tasks to do, then done. */
+export function listedObjects(view: GameView, list: ListName): readonly ObjectView[] {
+  if (list === "tasks") return [...view.tasks].sort((a, b) => Number(a.complete) - Number(b.complete));
+  if (list !== "locations") return view[list];
+  return view.zones
+    .map((zone) => ({
+      zone,
+      rank: (view.ranges.get(zone.id)?.distanceM ?? 0) + (zone.open ? 0 : FARTHER_THAN_ANYWHERE_M),
+    }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ zone }) => zone);
+}

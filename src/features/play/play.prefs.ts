@@ -1,0 +1,22 @@
+import * as v from "valibot";
+import { createPersistedStore } from "@/src/services/storage/persisted-store";
+
+export const usePlayPrefs = createPersistedStore({
+  name: "play",
+  subject: "play settings",
+  version: 1,
+  fields: {
+    muted: v.boolean(),
+    toldOfBackgroundPause: v.boolean(),
+    /** Counts for the sample cartridge alone. */
+    practiceWalk: v.boolean(),
+    /** Where the sample's player last stood. */
+    practiceSpot: v.object({ lat: v.number(), lon: v.number() }),
+  },
+  initial: {
+    muted: false,
+    toldOfBackgroundPause: false,
+    practiceWalk: false,
+    practiceSpot: { lat: 61.4975, lon: 23.76 },
+  },
+});

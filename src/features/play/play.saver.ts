@@ -1,0 +1,108 @@
+import { keepLatestSave, removeRecoveries, writeSave } from "@/src/features/saves/saves.storage";
+import type { SaveFile, SaveKind } from "@/src/features/saves/saves.types";
+import type { Game, GameStep, GameView } from "@/src/lib/wherigo/game.types";
+import { usePlay } from "./play.store";
+
+const RECOVERY_DELAY_MS = 250;
+const RECOVERY_GAP_MS = 5000;
+
+/** The last real save, and the game as it stood then. */
+export interface SavePoint {
+  save: SaveFile;
+  view: GameView;
+}
+
+/** Knows whether a game is saved, and writes its saves. */
+export class Saver {
+  private recoveredProgress?: number;
+  private lastRecoveryAt = -Infinity;
+  private recoveryTimer?: ReturnType<typeof setTimeout>;
+  private stopped = false;
+
+  constructor(
+    private readonly cartridgeId: string,
+    private readonly game: Game,
+    /** Takes what the cartridge's `OnSync` did. */
+    private readonly onSynced: (step: GameStep) => void,
+    public point: SavePoint | undefined,
+  ) {}
+
+  get unsaved(): boolean {
+    return this.game.view.progress !== this.point?.view.progress;
+  }
+
+  /** Call after each step: a change is followed by a recovery save. */
+  followGame(): void {
+    if (
+      this.stopped ||
+      this.recoveryTimer ||
+      !this.unsaved ||
+      this.game.view.progress === this.recoveredProgress
+    )
+      return;
+    const wait = Math.max(
+      RECOVERY_DELAY_MS,
+      Math.min(RECOVERY_GAP_MS, this.lastRecoveryAt + RECOVERY_GAP_MS - Date.now()),
+    );
+    this.recoveryTimer = setTimeout(() => (this.unsaved ? void this.recover() : this.cancelRecovery()), wait);
+  }
+
+  async recover(): Promise<void> {
+    this.cancelRecovery();
+    if (this.stopped) return;
+    this.lastRecoveryAt = Date.now();
+    this.recoveredProgress = this.game.view.progress;
+    if (await this.write("recovery")) return;
+    this.recoveredProgress = undefined;
+    this.followGame();
+  }
+
+  /** Whether it was written. */
+  async save(kind: "user" | "checkpoint"): Promise<boolean> {
+    const point = await this.write(kind);
+    if (!point || this.stopped) return !!point;
+    this.point = point;
+    usePlay.setState({ unsaved: this.unsaved });
+    return true;
+  }
+
+  /** Keeps the newest save as it was before a script error. The state after the error has yet to be written. */
+  keepBeforeError(): Promise<SaveFile | undefined> {
+    this.cancelRecovery();
+    return keepLatestSave(this.cartridgeId, "preerror");
+  }
+
+  /** Ends the game at its last real save, keeping one copy of anything later. Whether that copy was written. */
+  async returnToLastSave(): Promise<boolean> {
+    const kept = !this.unsaved || !!(await this.write("dropped"));
+    this.stop();
+    await removeRecoveries(this.cartridgeId).catch(() => undefined);
+    return kept;
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelRecovery();
+  }
+
+  private cancelRecovery() {
+    clearTimeout(this.recoveryTimer);
+    this.recoveryTimer = undefined;
+  }
+
+  private async write(kind: SaveKind): Promise<SavePoint | undefined> {
+    let point: SavePoint | undefined;
+    try {
+      const sync = kind === "user" || kind === "checkpoint";
+      const { data, ...step } = this.game.save({ sync });
+      const writing = writeSave(this.cartridgeId, kind, data);
+      // A cartridge that asks for a save while being saved has just had it.
+      if (sync) this.onSynced({ ...step, effects: step.effects.filter(({ type }) => type !== "checkpoint") });
+      point = { save: await writing, view: step.view };
+    } catch {
+      point = undefined;
+    }
+    if (!this.stopped) usePlay.setState({ saveFailing: !point });
+    return point;
+  }
+}
