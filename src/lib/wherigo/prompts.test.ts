@@ -29,6 +29,18 @@ test("a dialog's pages each have their own id", () => {
   expect(play.readMessages()).toEqual(["", "3"]);
 });
 
+test("a page's Action runs once the page is read, and what it shows costs no page", () => {
+  const play = playScript(`Wherigo.Dialog {
+    { Text = "A", Action = function() log "A" end },
+    { Text = "B", Action = function() Wherigo.MessageBox { Text = "Aside" } end },
+    { Text = "C" } }`);
+  expect(play.newLines()).toEqual([]);
+  play.answer();
+  expect(play.newLines()).toEqual(["A"]);
+  play.resume();
+  expect(play.readMessages()).toEqual(["B", "Aside", "C"]);
+});
+
 test("typed text arrives trimmed, as UTF-8 bytes", () => {
   const play = playScript(`${input(`InputType = "Text"`)} button("Bytes", function() log(#got) end)`);
   play.answer(" lo\u0308yly ");

@@ -17,10 +17,14 @@ interface Page {
   media?: MediaId;
 }
 
+/** Its `Action` runs when the player has read it. */
+type DialogPage = Page & { action: LuaValue };
+
 interface OpenPrompt {
   shown: Prompt;
   /** The pages of a dialog that follow the one shown. */
-  laterPages: Page[];
+  laterPages: DialogPage[];
+  action?: LuaValue;
   /** A message's callback, or an input's ZInput. */
   receiver: LuaValue;
   /** What each choice delivers: the script's own value, not the text made from it. */
@@ -32,7 +36,7 @@ const looksAlike = (a: Prompt, b: Prompt) => sameData({ ...a, id: 0 }, { ...b, i
 /** The one slot for a message, dialog or input. A new prompt displaces the open one. */
 export class Prompts {
   private open?: OpenPrompt;
-  /** Prompts that wait behind what `OnRestore` or `OnSync` showed. The last returns first. */
+  /** Prompts that wait behind what `OnRestore`, `OnSync` or an `Action` showed. The last returns first. */
   private held: OpenPrompt[] = [];
   private lastId = 0;
   private cancellationChain = 0;
@@ -51,7 +55,7 @@ export class Prompts {
   }
 
   showDialog(pages: LuaValue) {
-    this.showPages(listOf(pages).map((page) => this.pageOf(page)));
+    this.showPages(listOf(pages).map((page) => ({ ...this.pageOf(page), action: fieldOf(page, "Action") })));
   }
 
   showInput({ table }: GameObject) {
@@ -105,6 +109,8 @@ export class Prompts {
     if (shown.kind !== "message" || shown.buttons.length > 1) journal.add("answer", label);
     if (shown.kind === "message") {
       this.showPages(open.laterPages);
+      if (open.action) this.hold();
+      events.call("Action", open.action);
       events.call("Callback", open.receiver, `Button${Number(answer) + 1}`);
     } else {
       const value = typeof answer === "number" ? open.values[answer] : bytesOf(label);
@@ -124,13 +130,17 @@ export class Prompts {
     const { current } = this;
     if (this.held.length === 0) return;
     if (!current) this.open = this.held.pop();
-    else if (current.kind !== "message") this.held = this.held.filter((h) => !looksAlike(h.shown, current));
-    else this.held = this.held.filter((h) => h.receiver || !looksAlike(h.shown, current));
+    // A held message may look the same and yet lead somewhere else.
+    const leadsOn = (held: OpenPrompt) =>
+      held.shown.kind === "message" && (held.receiver || held.action || held.laterPages.length > 0);
+    if (current) this.held = this.held.filter((held) => leadsOn(held) || !looksAlike(held.shown, current));
   }
 
   save(keep: Keep): SavedGame["prompts"] {
     const stack = [...this.held, ...(this.open ? [this.open] : [])].map((prompt) => ({
       ...prompt,
+      laterPages: prompt.laterPages.map((page) => ({ ...page, action: keep(page.action) })),
+      action: keep(prompt.action),
       receiver: keep(prompt.receiver),
       values: prompt.values.map(keep),
     }));
@@ -142,6 +152,8 @@ export class Prompts {
     this.lastId = lastId;
     this.held = stack.map((prompt) => ({
       ...prompt,
+      laterPages: prompt.laterPages.map((page) => ({ ...page, action: roots[page.action] })),
+      action: roots[prompt.action],
       receiver: roots[prompt.receiver],
       values: prompt.values.map((index) => roots[index]),
     }));
@@ -153,10 +165,11 @@ export class Prompts {
     return media === undefined ? { text } : { text, media };
   }
 
-  private showPages([first, ...laterPages]: Page[]) {
+  private showPages([first, ...laterPages]: DialogPage[]) {
     if (!first) return;
-    const shown: Prompt = { id: ++this.lastId, kind: "message", ...first, buttons: ["OK"] };
-    this.show({ shown, laterPages, receiver: undefined, values: [] });
+    const { action, ...page } = first;
+    const shown: Prompt = { id: ++this.lastId, kind: "message", ...page, buttons: ["OK"] };
+    this.show({ shown, laterPages, action, receiver: undefined, values: [] });
   }
 
   private show(prompt: OpenPrompt) {

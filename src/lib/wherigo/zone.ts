@@ -9,7 +9,7 @@ import type { World } from "./world";
 
 /** From far to near; a zone's band is an index into this. */
 export const ZONE_STATES = ["NotInRange", "Distant", "Proximity", "Inside"] as const;
-export const NOT_IN_RANGE = 0;
+const NOT_IN_RANGE = 0;
 const DISTANT = 1;
 export const PROXIMITY = 2;
 export const INSIDE = 3;
@@ -54,6 +54,7 @@ export class Zone {
   seen?: { look: ZoneLook; shape: MeasuredOutline };
 
   private shape?: MeasuredOutline;
+  private settledShape?: MeasuredOutline;
   private proximityM = 0;
   private distantM = -1;
   private readAt = -1;
@@ -97,6 +98,29 @@ export class Zone {
     if (distanceM < this.proximityM + (band >= PROXIMITY ? LEAVING_MARGIN_M : 0)) return PROXIMITY;
     const inRange = this.distantM < 0 || distanceM < this.distantM + (band >= DISTANT ? LEAVING_MARGIN_M : 0);
     return inRange ? DISTANT : NOT_IN_RANGE;
+  }
+
+  /**
+   * A zone that has just been switched on or moved was not approached. Cartridges put one around the player and
+   * take `OnDistant` to mean "walked away", so it starts as distant, with no event, if the player is nearer than
+   * that or if its range has no end.
+   */
+  settle() {
+    const before = this.settledShape;
+    this.keepPlace();
+    if (!this.settledShape || this.settledShape === before || this.band !== NOT_IN_RANGE) return;
+    if (this.distantM < 0 || this.targetBand() > DISTANT) this.band = DISTANT;
+  }
+
+  switchOff() {
+    this.band = NOT_IN_RANGE;
+    this.claimedM = 0;
+    this.settledShape = undefined;
+  }
+
+  /** Takes the zone to have been in place all along. */
+  keepPlace() {
+    this.settledShape = this.object.active ? this.currentShape() : undefined;
   }
 
   /** `OriginalPoint`, unless the script moved the points and left it behind. */

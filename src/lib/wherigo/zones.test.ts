@@ -40,14 +40,30 @@ describe("bands", () => {
   test("a position that jitters ±4 m on the edge enters once", () => {
     const play = playScript(pond());
     for (let step = 0; step < 200; step++) play.standAt(90 + 4 * Math.sin(step * 1.7));
-    expect(play.newLines()).toEqual(["Pond OnDistant", "Pond OnProximity", "Pond OnEnter"]);
+    expect(play.newLines()).toEqual(["Pond OnProximity", "Pond OnEnter"]);
     expect(play.effects).toEqual([{ type: "entered", id: 1, name: "Pond" }]);
     expect(play.view.journal).toMatchObject([{ kind: "zone", text: "Pond" }]);
   });
 
   test("proximity counts although the distance range is 0", () => {
     const play = playScript(pond("DistanceRange = 0, ProximityRange = 100"));
-    expect(play.newLines()).toEqual(["Pond OnDistant", "Pond OnProximity"]);
+    expect(play.newLines()).toEqual(["Pond OnProximity"]);
+  });
+
+  test.each([-1, 500])("OnDistant of a zone put around the player means walking away (range %d)", (range) => {
+    const play = playScript(`
+      local camp = watch(zone("Camp", 0, { Active = false, DistanceRange = ${range} }), "OnEnter", "OnDistant")
+      button("Pitch", function() camp.Active = false camp.Active = true end)`);
+    play.tap("Pitch");
+    play.tap("Pitch");
+    expect(play.newLines()).toEqual(["Camp OnEnter", "Camp OnEnter"]);
+    play.standAt(60);
+    expect(play.newLines()).toEqual(["Camp OnDistant"]);
+  });
+
+  test("a far zone gets OnDistant on being switched on only if its range has an end", () => {
+    expect(playScript(pond("DistanceRange = 500")).newLines()).toEqual(["Pond OnDistant"]);
+    expect(playScript(pond()).newLines()).toEqual([]);
   });
 
   test("one zone is left before the next is entered", () => {
@@ -59,7 +75,8 @@ describe("bands", () => {
   test("a handler that switches its zone off ends the events, with no OnExit", () => {
     const play = playScript(`${pond()} function pond:OnProximity() self.Active = false end`);
     play.standAt(100);
-    expect(play.newLines()).toEqual(["Pond OnDistant"]);
+    expect(play.newLines()).toEqual([]);
+    expect(play.view.zones).toMatchObject([{ open: false, entered: false }]);
   });
 
   test("a zone switched on around the player is entered after the handler, and again when switched anew", () => {
@@ -232,7 +249,7 @@ test("a fix that comes while paused waits", () => {
   const play = playScript(pond());
   play.send({ type: "pause" });
   play.standAt(100);
-  expect(play.newLines()).toEqual(["Pond OnDistant"]);
+  expect(play.newLines()).toEqual([]);
   play.send({ type: "unpause" });
   expect(play.newLines()).toEqual(["Pond OnProximity", "Pond OnEnter"]);
 });

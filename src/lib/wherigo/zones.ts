@@ -3,7 +3,7 @@ import type { ObjectId, ZoneRange } from "./game.types";
 import type { GameObject } from "./objects";
 import type { SavedGame } from "./save-format";
 import type { World } from "./world";
-import { INSIDE, MeasuredOutline, NOT_IN_RANGE, PROXIMITY, Zone } from "./zone";
+import { INSIDE, MeasuredOutline, PROXIMITY, Zone } from "./zone";
 
 const MAX_CLAIM_M = 10;
 /** The event for arriving in each band. */
@@ -34,7 +34,7 @@ export class Zones {
   noteSwitch(object: GameObject) {
     const zone = this.of(object);
     if (!zone) return;
-    if (!object.active) this.setBand(zone, NOT_IN_RANGE);
+    if (!object.active) zone.switchOff();
     this.switched.add(zone);
   }
 
@@ -52,7 +52,9 @@ export class Zones {
       entries = events.entries;
       // One zone is left before the next is entered.
       for (const zone of this.all) while (zone.targetBand() < zone.band) this.step(zone, -1);
-      for (const zone of this.all) while (zone.targetBand() > zone.band) this.step(zone, 1);
+      for (const zone of this.all) {
+        for (zone.settle(); zone.targetBand() > zone.band; zone.settle()) this.step(zone, 1);
+      }
     } while (entries !== events.entries);
   }
 
@@ -102,6 +104,7 @@ export class Zones {
     saved.forEach(({ lastSeen, ...state }, index) => {
       const zone = Object.assign(this.add(objects[index]!), state);
       if (lastSeen) zone.seen = { look: lastSeen, shape: new MeasuredOutline(lastSeen.points) };
+      zone.keepPlace();
       zone.review();
     });
   }
@@ -118,17 +121,13 @@ export class Zones {
     return { distanceM, bearing, inside: false, claimable };
   }
 
-  private setBand(zone: Zone, band: number) {
-    if (band < zone.band) zone.claimedM = 0;
-    zone.band = band;
-    this.changes++;
-  }
-
   private step(zone: Zone, direction: 1 | -1) {
     const { events } = this.world;
     const band = zone.band + direction;
     zone.review();
-    this.setBand(zone, band);
+    zone.band = band;
+    if (direction < 0) zone.claimedM = 0;
+    this.changes++;
     if (band === INSIDE && zone.open) this.announce(zone);
     if (direction < 0 && band === PROXIMITY) this.fire(zone, "OnExit");
     if (zone.band === band && zone.object.active) this.fire(zone, ARRIVAL_EVENTS[band]!);
@@ -136,13 +135,15 @@ export class Zones {
   }
 
   private fire(zone: Zone, event: string) {
-    const { band } = zone;
+    const { band, claimedM } = zone;
     if (zone.object.table.get(event) === undefined) return;
     const shape = zone.currentShape();
     this.world.events.countStep();
     this.world.events.fire(zone.object, event);
     // A handler that switches its own zone off and on again, in place, would otherwise run for ever.
-    if (zone.band !== band && zone.object.active && zone.currentShape() === shape) zone.band = band;
+    if (zone.band !== band && zone.object.active && zone.currentShape() === shape) {
+      Object.assign(zone, { band, claimedM });
+    }
   }
 
   private review(zone: Zone) {
