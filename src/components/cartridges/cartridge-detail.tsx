@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { EarlierSaves } from "@/src/components/saves/earlier-saves";
+import { PlayActions } from "@/src/components/saves/play-actions";
 import { AppText } from "@/src/components/ui/app-text";
 import { Banner } from "@/src/components/ui/banner";
 import { Button } from "@/src/components/ui/button";
@@ -56,6 +58,7 @@ function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): voi
         </View>
       </View>
       {!!cartridge.completionCode && <CompletionCard code={cartridge.completionCode} />}
+      <PlayActions cartridgeId={cartridge.id} />
       {isError && (
         <Banner
           tone="danger"
@@ -69,6 +72,7 @@ function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): voi
         </AppText>
       )}
       <StartGroup cartridge={cartridge} directions={file?.header.startDescription} />
+      <EarlierSaves cartridgeId={cartridge.id} />
       <Group footnote={file && cartridgeFacts(file)}>
         <Row
           icon="trash-outline"

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { savesFolder } from "@/src/features/cartridges/cartridge-files";
 import { files } from "@/src/services/files/files";
 import { SAVE_KINDS, type SaveFile, type SaveKind } from "./saves.types";
 
@@ -15,9 +16,8 @@ const KEPT: Record<SaveKind, number> = {
 /** Counts changes, for the views that list saves. */
 export const useSavesRevision = create(() => 0);
 
-const folderOf = (cartridgeId: string) => `cartridges/${cartridgeId}/saves`;
 const pathOf = ({ cartridgeId, serial, kind, savedAt }: SaveFile) =>
-  `${folderOf(cartridgeId)}/${serial}-${kind}-${savedAt}.json`;
+  `${savesFolder(cartridgeId)}/${serial}-${kind}-${savedAt}.json`;
 
 const isReal = ({ kind }: SaveFile) => kind === "user" || kind === "checkpoint";
 
@@ -26,7 +26,7 @@ export const resumable = (saves: readonly SaveFile[]): SaveFile[] =>
   saves.filter((save) => isReal(save) || save.kind === "recovery");
 
 async function list(cartridgeId: string): Promise<SaveFile[]> {
-  const saves = (await files.list(folderOf(cartridgeId))).flatMap((name) => {
+  const saves = (await files.list(savesFolder(cartridgeId))).flatMap((name) => {
     const [, serial, kindText, savedAt] = /^(\d+)-([a-z]+)-(\d+)\.json$/.exec(name) ?? [];
     const kind = SAVE_KINDS.find((known) => known === kindText);
     return kind ? [{ cartridgeId, serial: Number(serial), kind, savedAt: Number(savedAt) }] : [];
@@ -68,9 +68,6 @@ const change = <T>(work: () => Promise<T>) =>
 /** Newest first. */
 export const listSaves = (cartridgeId: string): Promise<SaveFile[]> =>
   inTurn(async () => (await list(cartridgeId)).filter(({ kind }) => kind !== "damaged"));
-
-export const hasSavedGame = async (cartridgeId: string): Promise<boolean> =>
-  (await listSaves(cartridgeId)).length > 0;
 
 export const readSave = (save: SaveFile): Promise<string | undefined> =>
   inTurn(() => files.readText(pathOf(save)));

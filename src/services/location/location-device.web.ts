@@ -43,7 +43,8 @@ export const locationDevice: LocationDevice = {
 
   watchFixes(onFix, onFailure) {
     const id = navigator.geolocation.watchPosition(
-      (reading) => onFix(toFix(reading)),
+      // With no maximum age, a reading is the browser's word on where it is now, whenever it was measured.
+      (reading) => onFix({ ...toFix(reading), at: Date.now() }),
       // After any other error the browser keeps trying.
       (error) => error.code === PERMISSION_DENIED && onFailure(),
       { enableHighAccuracy: true, maximumAge: 0 },
