@@ -11,6 +11,9 @@ import { stylesFor, useColors } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
 import { clearOfControls, styleOfBox } from "./map-look";
 
+/** How far the buttons rise above the sheet, with room for a pointer beside them. */
+const BUTTONS_REACH_PX = 250;
+
 interface EdgePointerProps {
   camera: MapCamera;
   frame: Frame;
@@ -28,7 +31,9 @@ export function EdgePointer({ camera, frame, marker, distanceM }: EdgePointerPro
   const point = screenPointOf(sheet, shown, marker.place);
   if (holds(frame.uncovered, point)) return null;
 
-  const track = grown(clearOfControls(frame.uncovered), -space.xs);
+  const narrow = grown(clearOfControls(frame.uncovered), -space.xs);
+  const wide = { ...narrow, right: frame.uncovered.right - space.sm };
+  const track = exitPoint(wide, point).y < frame.uncovered.bottom - BUTTONS_REACH_PX ? wide : narrow;
   const { width, height } = sizeOf(track);
   const exit = exitPoint(track, point);
   const [across, down] = [(exit.x - track.left) / width, (exit.y - track.top) / height];
@@ -77,7 +82,7 @@ const useStyles = stylesFor((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    maxWidth: "48%",
+    maxWidth: "60%",
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: corner.md,

@@ -1,5 +1,6 @@
 import type { Marker } from "@/src/features/map/map.markers";
-import type { Box } from "@/src/lib/geo/map-plane";
+import { type Box, sizeOf } from "@/src/lib/geo/map-plane";
+import type { Frame } from "@/src/lib/geo/map-sheet";
 import type { ZoneStyle } from "@/src/lib/wherigo/zone-style";
 import type { Palette } from "@/src/theme/palette";
 
@@ -24,11 +25,13 @@ export const TRAIL = { width: 4, opacity: 0.4 } as const;
 export const GUIDE_WIDTH = 2.5;
 export const ACCURACY = { fillOpacity: 0.1, lineOpacity: 0.45 } as const;
 
-/** The room that the chip, the buttons, the scale bar and the screen's own reminder take at the map's edges. */
-const EDGES = { left: 4, top: 48, right: 60, bottom: 52 };
+/** The room that the chip, the scale bar, the buttons and the sheet's grip take at the map's edges. */
+const EDGES = { left: 4, top: 48, right: 60, bottom: 20 };
 /** A pin stands above its place. */
 const PIN_ROOM = { left: 24, top: 44, right: 16, bottom: 8 };
 const LEAST_REACH_PX = 32;
+const SLIVER_PX = 150;
+const USUAL_UNCOVERED_SHARE = 0.6;
 
 const inset = (box: Box, by: Box): Box => ({
   left: Math.min(-LEAST_REACH_PX, box.left + by.left),
@@ -38,7 +41,18 @@ const inset = (box: Box, by: Box): Box => ({
 });
 
 export const clearOfControls = (uncovered: Box): Box => inset(uncovered, EDGES);
-export const roomForPins = (uncovered: Box): Box => inset(clearOfControls(uncovered), PIN_ROOM);
+
+/** The sheet is raised for reading, and the map is only a strip above it. */
+export const isSliver = ({ uncovered }: Frame): boolean => sizeOf(uncovered).height < SLIVER_PX;
+
+/** A sliver is framed as if it were taller, or each look at an item would zoom the map far out. */
+export function roomForPins(frame: Frame): Box {
+  const half = sizeOf(frame.whole).height * USUAL_UNCOVERED_SHARE * 0.5;
+  return inset(
+    clearOfControls(isSliver(frame) ? { ...frame.uncovered, top: -half, bottom: half } : frame.uncovered),
+    PIN_ROOM,
+  );
+}
 
 /** Lays a view over a box of its parent. */
 export const styleOfBox = ({ left, top, right, bottom }: Box) =>

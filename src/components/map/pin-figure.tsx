@@ -58,26 +58,29 @@ export const PinFigure = memo(function PinFigure({ pin, within, fontSize }: PinF
   const body = { fill: solid ? tone : colors.page, stroke: solid ? colors.page : tone, strokeWidth: 2 };
   const ink = solid ? colors.page : tone;
   const isDot = shape.lean === undefined;
+  const isPlainDot = isDot && symbol === "zone";
 
   return (
     <>
       <Svg {...sizeOf(box)} viewBox={viewBoxOf(box)} style={placed(box)}>
         {chosen && <Circle cx={head.x} cy={head.y} r={RADIUS + 8} fill={wash(colors.accent, 0.28)} />}
         {isDot ? (
-          <Circle r={DOT_PX / 2} {...body} strokeWidth={1.5} />
+          <Circle r={isPlainDot ? DOT_PX / 3 : DOT_PX / 2} {...body} strokeWidth={1.5} />
         ) : (
           <Path d={DROP} transform={`rotate(${shape.lean})`} strokeLinejoin="round" {...body} />
         )}
-        <G transform={`translate(${head.x} ${head.y}) scale(${isDot ? 0.55 : 1})`}>
-          <Path
-            d={path}
-            fill={symbol === "zone" ? ink : "none"}
-            stroke={ink}
-            strokeWidth={path === CHECK ? 2.8 : 1.8}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        </G>
+        {!isPlainDot && (
+          <G transform={`translate(${head.x} ${head.y}) scale(${isDot ? 0.55 : 1})`}>
+            <Path
+              d={path}
+              fill={symbol === "zone" ? ink : "none"}
+              stroke={ink}
+              strokeWidth={path === CHECK ? 2.8 : 1.8}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </G>
+        )}
       </Svg>
       {shape.label && (
         <View style={[placed(shape.label.box), ALIGNMENTS[shape.label.side], styles.labelRoom]}>

@@ -19,7 +19,7 @@ import { EdgePointer } from "./edge-pointer";
 import { GpsChip } from "./gps-chip";
 import { MapControls } from "./map-controls";
 import { MapLegend } from "./map-legend";
-import { clearOfControls, roomForPins } from "./map-look";
+import { clearOfControls, isSliver, roomForPins } from "./map-look";
 import { PlatformMap } from "./platform-map";
 
 interface PlayMapProps {
@@ -40,8 +40,6 @@ interface PlayMapProps {
 }
 
 const LABEL_SIZE = { usual: 13, most: 22 };
-/** The platform's map has its logo in the legend's corner. */
-const LOGO_ROOM = 30;
 
 function SizedMap(props: PlayMapProps & Size) {
   const { zones, ranges, places, position, trail, start, chosenId, onChoose, onMapPress, practice } = props;
@@ -56,7 +54,7 @@ function SizedMap(props: PlayMapProps & Size) {
   const targets = useMemo(() => targetsOf(zones), [zones]);
   const glides = !tiled && !reducedMotion;
   const stage = useMemo(
-    () => ({ frame, sight: roomForPins(frame.uncovered), targets, start, player: position, glides }),
+    () => ({ frame, sight: roomForPins(frame), targets, start, player: position, glides }),
     [frame, targets, start, position, glides],
   );
   const camera = useMapCamera(stage);
@@ -80,7 +78,6 @@ function SizedMap(props: PlayMapProps & Size) {
 
   const chosen = markers.find((marker) => marker.chosen);
   const range = chosen?.zone && ranges.get(chosen.zone.id);
-  const uncoveredHeight = sizeOf(frame.uncovered).height;
   const BaseMap = tiled ? PlatformMap : DrawnMap;
 
   return (
@@ -99,7 +96,7 @@ function SizedMap(props: PlayMapProps & Size) {
         destination={range?.inside ? undefined : chosen?.place}
         onTap={onTap}
       />
-      {chosen && (
+      {chosen && !isSliver(frame) && (
         <EdgePointer
           camera={camera}
           frame={frame}
@@ -107,11 +104,11 @@ function SizedMap(props: PlayMapProps & Size) {
           distanceM={position && (range ?? courseBetween(position, chosen.place)).distanceM}
         />
       )}
-      <View style={[styles.leftColumn, { height: uncoveredHeight - (tiled ? LOGO_ROOM : 0) }]}>
+      <View style={styles.topRow}>
         <GpsChip position={position} staleSeconds={staleSeconds} practice={practice} />
-        <MapLegend camera={camera} />
+        {!isSliver(frame) && <MapLegend camera={camera} />}
       </View>
-      <MapControls camera={camera} height={uncoveredHeight - 2 * space.sm} />
+      <MapControls camera={camera} height={sizeOf(frame.uncovered).height - 2 * space.sm} />
     </>
   );
 }
@@ -135,14 +132,16 @@ export function PlayMap(props: PlayMapProps) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden" },
-  leftColumn: {
+  topRow: {
     position: "absolute",
     top: 0,
     left: 0,
     right: 60,
     padding: space.sm,
-    alignItems: "flex-start",
-    justifyContent: "space-between",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.sm,
     pointerEvents: "none",
   },
 });

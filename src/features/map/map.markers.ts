@@ -21,8 +21,8 @@ export type Pin = Marker & PinRequest & { shape: PinShape };
 
 /** Of a larger zone, framing keeps only the middle in sight. */
 const MOST_FRAMED_RADIUS_M = 60;
-/** Among more zones than this, leaning pins would make a thicket. */
-const MOST_LEANING_ZONES = 12;
+/** Among more zones than this, pins side by side would make a thicket. */
+const MANY_ZONES = 12;
 
 export const targetsOf = (zones: readonly ZoneView[]): Target[] =>
   zones.map(({ id, place, points, open, entered }) => ({
@@ -67,9 +67,13 @@ export function pinsOf(
   sight: Box,
   bounds?: Box,
 ): Pin[] {
-  const zonesLean = markers.filter(({ zone }) => zone).length <= MOST_LEANING_ZONES;
+  const many = markers.filter(({ zone }) => zone).length > MANY_ZONES;
   const requests = markers
-    .map((marker) => ({ ...marker, at: project(sheet, marker.place), leans: zonesLean || !marker.zone }))
+    .map((marker) => ({
+      ...marker,
+      at: project(sheet, marker.place),
+      oneOfMany: many && !!marker.zone && !marker.chosen,
+    }))
     .filter(({ at }) => !bounds || holds(bounds, at));
   return layOutPins(requests, fontSize, sight);
 }

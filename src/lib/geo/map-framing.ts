@@ -20,7 +20,7 @@ export interface Spot {
 
 /** Anything farther off is left out of every framing: cartridges keep stray zones on other continents. */
 const FARTHEST_M = 50_000;
-const ALWAYS_NEARBY_M = 250;
+const ALWAYS_NEARBY_M = 150;
 /** The scale with nothing to frame, and the closest that framing goes. */
 export const WALKING_METRES_PER_PX = 0.5;
 const CLOSEST_METRES_PER_PX = 0.15;
@@ -67,5 +67,7 @@ export function cameraToFit(spots: readonly [Spot, ...Spot[]], sight: Box): Came
   const metresPerPx =
     needed === 0 ? WALKING_METRES_PER_PX : limitScale(Math.max(CLOSEST_METRES_PER_PX, needed));
   const { x, y } = middleOf(sight);
-  return { centre: unproject({ centre: middle, metresPerPx }, { x: -x, y: -y }), metresPerPx };
+  const centre = unproject({ centre: middle, metresPerPx }, { x: -x, y: -y });
+  // Near a pole even this small shift turns the map.
+  return { centre, metresPerPx: Math.max(metresPerPx, scaleToSee(centre, spots, sight)) };
 }

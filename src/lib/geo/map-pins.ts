@@ -22,7 +22,10 @@ export const DOT_PX = 14;
 export const LABEL_PADDING: Size = { width: 5, height: 1 };
 export const LABEL_LEADING = 1.25;
 
+const LEANS = [0, 72, -72, 144, -144];
 const HEAD_ROOM_PX = 25;
+/** Nearer than this, a pin would stand in its neighbour's zone. */
+const CROWDED_PX = 56;
 const LABEL_GAP_PX = 2;
 const TIP_CLEARANCE_PX = 13;
 const TOUCH_RADIUS_PX = 24;
@@ -32,8 +35,8 @@ const CELL_PX = 64;
 export interface PinRequest {
   at: Point;
   name: string;
-  /** Whether it may lean aside when its upright place is taken. */
-  leans: boolean;
+  /** One of many: with another such nearby it is only a dot. Any other pin leans aside to find room. */
+  oneOfMany: boolean;
 }
 
 /** Measured from the pin's tip. */
@@ -55,8 +58,10 @@ class Room {
     return keys;
   }
 
-  isFree(box: Box): boolean {
-    return !this.keysOf(box).some((key) => this.cells.get(key)?.some((taken) => overlaps(taken, box)));
+  isFree(box: Box, apartFrom?: Box): boolean {
+    return !this.keysOf(box).some((key) =>
+      this.cells.get(key)?.some((taken) => taken !== apartFrom && overlaps(taken, box)),
+    );
   }
 
   take(box: Box): void {
@@ -95,7 +100,7 @@ export const headOf = ({ lean }: PinShape): Point =>
 function labelChoices(shape: PinShape, name: string, fontSize: number): NonNullable<PinShape["label"]>[] {
   const { width, height, lines } = labelSize(name, fontSize);
   const head = headOf(shape);
-  const clear = PIN_HEAD_PX / 2 + LABEL_GAP_PX;
+  const clear = (shape.lean === undefined ? DOT_PX : PIN_HEAD_PX) / 2 + LABEL_GAP_PX;
   const at = (x: number, y: number) => boxAround({ x, y }, width, height);
   return [
     { lines, side: "above", box: at(head.x, head.y - clear - height / 2) },
@@ -114,23 +119,24 @@ export function layOutPins<Request extends PinRequest>(
   fontSize: number,
   sight: Box,
 ): (Request & { shape: PinShape })[] {
+  const crowd = new Room();
+  const spots = requests.map(({ at, oneOfMany }) => (oneOfMany ? boxAround(at, CROWDED_PX) : undefined));
+  for (const spot of spots) if (spot) crowd.take(spot);
+
   const room = new Room();
-  const pins = requests.map((request) => {
+  const pins = requests.map((request, index) => {
+    const spot = spots[index];
+    const leans = spot && !crowd.isFree(spot, spot) ? [] : LEANS;
     const headRoom = (lean: number) => shifted(boxAround(headOf({ lean }), HEAD_ROOM_PX), request.at);
-    const lean = (request.leans ? [0, 72, -72, 144, -144] : [0]).find((angle) =>
-      room.isFree(headRoom(angle)),
-    );
+    const lean = leans.find((angle) => room.isFree(headRoom(angle)));
     if (lean !== undefined) room.take(headRoom(lean));
     const shape: PinShape = { lean };
     return { ...request, shape };
   });
   // Labels keep off tips and dots as well.
-  for (const { at } of pins) {
-    const tip = boxAround(at, DOT_PX);
-    if (room.isFree(boxAround(at, 1))) room.take(tip);
-  }
+  for (const { at } of pins) room.take(boxAround(at, DOT_PX));
   for (const { at, name, shape } of pins) {
-    if (shape.lean === undefined || name.trim() === "") continue;
+    if (name.trim() === "") continue;
     const free = labelChoices(shape, name, fontSize).filter(({ box }) => room.isFree(shifted(box, at)));
     shape.label = free.find(({ box }) => encloses(sight, shifted(box, at))) ?? free[0];
     if (shape.label) room.take(grown(shifted(shape.label.box, at), 1));

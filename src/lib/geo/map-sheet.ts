@@ -38,7 +38,7 @@ export interface Placement {
 const OVERHANG_PX = 128;
 const MOST_STRETCH = 1.4;
 const GRID_REACH_M = 100_000;
-const LEAST_UNCOVERED_PX = 160;
+const LEAST_UNCOVERED_PX = 116;
 
 export function frameOf({ width, height }: Size, bottomInset: number): Frame {
   const half = Math.round(Math.min(height, Math.max(LEAST_UNCOVERED_PX, height - bottomInset)) / 2);
