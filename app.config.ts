@@ -82,6 +82,14 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#0B0F14" },
       },
     ],
+    [
+      "expo-audio",
+      {
+        microphonePermission:
+          "The Morse decoder listens through the microphone. The sound stays on this device and is never saved.",
+        enableBackgroundPlayback: false,
+      },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey }],
     [
       "expo-location",
