@@ -32,10 +32,76 @@ const tools = [
     coordinateParam: "coordinate",
     screen: () => require("@/app/tools/converter").default,
   },
+  {
+    id: "distance",
+    title: "Distance and bearing",
+    summary: "Between two points",
+    group: "Coordinates",
+    icon: "resize-outline",
+    coordinateParam: "to",
+    screen: () => require("@/app/tools/distance").default,
+  },
+  {
+    id: "antipode",
+    title: "Antipode",
+    summary: "The opposite point of the Earth",
+    group: "Coordinates",
+    icon: "earth-outline",
+    coordinateParam: "coordinate",
+    screen: () => require("@/app/tools/antipode").default,
+  },
+  {
+    id: "gps-average",
+    title: "GPS averaging",
+    summary: "A steadier position for a hide",
+    group: "Coordinates",
+    icon: "locate-outline",
+    screen: () => require("@/app/tools/gps-average").default,
+  },
 
   // Puzzle solvers
+  {
+    id: "multi-cache",
+    title: "Multi-cache solver",
+    summary: "Formulas with letters, in saved sessions",
+    group: "Puzzle solvers",
+    icon: "calculator-outline",
+    screen: () => require("@/app/tools/multi-cache").default,
+  },
+  {
+    id: "reverse-three",
+    title: "Reverse cartridge, three codes",
+    summary: "Waldmeister, with a checksum",
+    group: "Puzzle solvers",
+    icon: "keypad-outline",
+    screen: () => require("@/app/tools/reverse-three").default,
+  },
+  {
+    id: "reverse-two",
+    title: "Reverse cartridge, two codes",
+    summary: "day1976, in letters and digits",
+    group: "Puzzle solvers",
+    icon: "grid-outline",
+    screen: () => require("@/app/tools/reverse-two").default,
+  },
 
   // Words and codes
+  {
+    id: "word-value",
+    title: "Word value",
+    summary: "A = 1 to Ö = 29",
+    group: "Words and codes",
+    icon: "text-outline",
+    screen: () => require("@/app/tools/word-value").default,
+  },
+  {
+    id: "morse",
+    title: "Morse decoder",
+    summary: "Typed, heard or from a file",
+    group: "Words and codes",
+    icon: "radio-outline",
+    screen: () => require("@/app/tools/morse").default,
+  },
 ] as const satisfies readonly Tool[];
 
 export type ToolId = (typeof tools)[number]["id"];

@@ -22,10 +22,15 @@ export const useStoredInputs = (id: ToolId): Inputs => useStore(({ byTool }) => 
 export const storedInputs = (id: ToolId): Inputs => useStore.getState().byTool[id] ?? NO_INPUTS;
 
 /** Refuses text past the limit, and says so. */
+export function fitsToolLimit(texts: string[]): boolean {
+  const fits = texts.every((text) => text.length <= LONGEST_TEXT);
+  if (!fits) toast("Too long: a tool takes 20,000 characters at most", { tone: "danger" });
+  return fits;
+}
+
 export function storeInputs(id: ToolId, inputs: Inputs): boolean {
-  const fits = Object.values(inputs).every((text) => text.length <= LONGEST_TEXT);
+  const fits = fitsToolLimit(Object.values(inputs));
   if (fits) useStore.setState(({ byTool }) => ({ byTool: { ...byTool, [id]: inputs } }));
-  else toast("Too long: a tool takes 20,000 characters at most", { tone: "danger" });
   return fits;
 }
 

@@ -1,0 +1,1 @@
+export { AntipodeView as default } from "@/src/components/tools/antipode/antipode-view";

@@ -1,0 +1,1 @@
+export { DistanceView as default } from "@/src/components/tools/distance/distance-view";

@@ -1,0 +1,1 @@
+export { MorseView as default } from "@/src/components/tools/morse/morse-view";

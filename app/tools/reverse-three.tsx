@@ -1,0 +1,1 @@
+export { ThreeCodesView as default } from "@/src/components/tools/reverse/three-codes-view";

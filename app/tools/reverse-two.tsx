@@ -1,0 +1,1 @@
+export { TwoCodesView as default } from "@/src/components/tools/reverse/two-codes-view";

@@ -1,0 +1,1 @@
+export { WordValueView as default } from "@/src/components/tools/word-value/word-value-view";

@@ -1,0 +1,94 @@
+import { format } from "date-fns/format";
+import { useKeepAwake } from "expo-keep-awake";
+import { LocationDenied } from "@/src/components/location/location-denied";
+import { CoordinateResult } from "@/src/components/tools/coordinate-result";
+import { NumberField } from "@/src/components/tools/number-field";
+import { ResultArea, ResultRow } from "@/src/components/tools/result-area";
+import { ToolPage } from "@/src/components/tools/tool-page";
+import { AppText } from "@/src/components/ui/app-text";
+import { Button } from "@/src/components/ui/button";
+import { ProgressBar } from "@/src/components/ui/progress-bar";
+import { DURATION_S, useGpsAverage, type AverageRun } from "@/src/features/gps-average/gps-average.hooks";
+import { WORST_ACCURACY_M } from "@/src/lib/geo/average";
+import { formatDmm } from "@/src/lib/geo/format";
+import { useLocationAccess } from "@/src/services/location/location-access";
+
+const DURATION_RULE = `From ${DURATION_S.shortest} to ${DURATION_S.longest} seconds`;
+
+const whyNoAverage = ({ totalCount }: AverageRun) =>
+  totalCount === 0
+    ? "No position was received. Move into the open and try again."
+    : `No usable sample: kept 0/${totalCount}, as none was accurate to ${WORST_ACCURACY_M} m. Move into the open, and check that precise location is allowed.`;
+
+export function GpsAverageView() {
+  const { tool, durationS, progress, run, wasRefused, start, stop } = useGpsAverage();
+  const { status } = useLocationAccess();
+  const isBlocked = (wasRefused || !!progress) && (status === "denied" || status === "off");
+  // A single digit is on its way to being a duration.
+  const isOutOfRange = durationS === undefined && tool.inputs.duration.trim().length > 1;
+  const endedRun = progress ? undefined : run;
+  return (
+    <ToolPage
+      tool={tool}
+      example="Lay the phone still at the spot, under as much sky as you can find. Poor and stray samples are dropped, and accurate ones count the most. Two minutes of 5 m fixes give about 3.5 m."
+    >
+      <NumberField
+        label="Duration in seconds"
+        value={tool.inputs.duration}
+        readOnly={!!progress}
+        hint={DURATION_RULE}
+        error={isOutOfRange ? `${DURATION_RULE}, please` : undefined}
+        onChangeText={(duration) => tool.set({ duration })}
+      />
+      <Button
+        label={progress ? "Stop" : "Start"}
+        icon={progress ? "stop" : "play"}
+        kind={progress || run?.average || isBlocked ? "outline" : "filled"}
+        disabled={!progress && durationS === undefined}
+        onPress={progress ? stop : () => void start()}
+      />
+      {progress && <RunProgress {...progress} />}
+      {isBlocked && <LocationDenied reason="Averaging needs your position, which stays on this device." />}
+      <ResultArea
+        spoken={endedRun?.average ? formatDmm(endedRun.average.coordinate) : undefined}
+        hint={
+          progress
+            ? `Waiting for a position accurate to ${WORST_ACCURACY_M} m. Kept 0/${run?.totalCount}.`
+            : "Stand at the spot and press Start."
+        }
+        error={endedRun && !endedRun.average ? whyNoAverage(endedRun) : undefined}
+      >
+        {run?.average && (
+          <>
+            <CoordinateResult coordinate={run.average.coordinate} name="Averaged position">
+              <ResultRow
+                label="Estimated precision"
+                value={
+                  run.average.precisionM === null
+                    ? "Unknown: the device gave no accuracy"
+                    : `± ${run.average.precisionM.toFixed(1)} m`
+                }
+              />
+            </CoordinateResult>
+            <AppText variant="detail" tone="muted" tabular>
+              Kept {run.average.keptCount}/{run.totalCount} samples
+              {run.endedAt !== undefined && `, measured ${format(run.endedAt, "d MMM, HH:mm")}`}
+            </AppText>
+          </>
+        )}
+      </ResultArea>
+    </ToolPage>
+  );
+}
+
+function RunProgress({ elapsedS, durationS }: { elapsedS: number; durationS: number }) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <>
+      <ProgressBar label="Averaging" share={elapsedS / durationS} />
+      <AppText variant="detail" tabular>
+        {elapsedS} of {durationS} s. Keep the phone still.
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { CoordinateResult } from "@/src/components/tools/coordinate-result";
+import { ResultArea } from "@/src/components/tools/result-area";
+import { ToolPage } from "@/src/components/tools/tool-page";
+import { AppText } from "@/src/components/ui/app-text";
+import { Banner } from "@/src/components/ui/banner";
+import { Button } from "@/src/components/ui/button";
+import { useTool, type ToolForm } from "@/src/features/tools/tools.hooks";
+import { variablesFrom } from "@/src/lib/formula/typed-values";
+import { formatDmm } from "@/src/lib/geo/format";
+import { lettersInThreeCodes, solveThreeCodes, type Alternative } from "@/src/lib/reverse/three-codes";
+import { CodeFields } from "./code-fields";
+
+const FORM: ToolForm<"codes"> = {
+  id: "reverse-three",
+  blank: { codes: "" },
+  example: { codes: "70A101\n647710\n20196(A-3)", A: "6" },
+  takesLetters: true,
+};
+
+const wayOf = (alternative: Alternative) =>
+  alternative.kind === "order" ? `in the order ${alternative.order.join(", ")}` : "as the ten-year edition";
+
+/** Names the point too, so that a choice lapses when the codes change. */
+const keyOf = (alternative: Alternative) => wayOf(alternative) + formatDmm(alternative.coordinate);
+
+export function ThreeCodesView() {
+  const tool = useTool(FORM);
+  const [chosenKey, setChosenKey] = useState<string>();
+  const solution = solveThreeCodes(tool.inputs.codes, variablesFrom(tool.letters));
+  const chosen = solution.alternatives.find((alternative) => keyOf(alternative) === chosenKey);
+  const offers = solution.alternatives.filter((alternative) => alternative !== chosen);
+  const point = solution.status === "ok" ? solution.coordinate : chosen?.coordinate;
+  const failure = solution.status === "error" && !chosen ? solution : undefined;
+  return (
+    <ToolPage
+      tool={tool}
+      example="Waldmeister's reverse cartridge hides a point in three six-digit codes, with two check digits. 706101 647710 201963 is N 61° 29.857 E 023° 45.600. Where a listing has letters for digits, type them as they stand."
+    >
+      <CodeFields
+        tool={tool}
+        hint="Three codes of six digits. Letters and (A+B) are allowed."
+        letters={lettersInThreeCodes(tool.inputs.codes)}
+      />
+      <ResultArea
+        spoken={point && formatDmm(point)}
+        hint={solution.status === "incomplete" ? solution.hint : undefined}
+        error={failure?.message}
+      >
+        {solution.status !== "incomplete" && (
+          <>
+            {point && (
+              <>
+                <Banner
+                  tone="success"
+                  title={chosen ? `Checksum passes ${wayOf(chosen)}` : "Checksum passes"}
+                />
+                <CoordinateResult coordinate={point} />
+              </>
+            )}
+            {failure?.cause === "checksum-mismatch" && (
+              <AppText variant="detail" tone="muted">
+                {offers.length > 0
+                  ? "The codes do pass when they are read another way."
+                  : "At least one digit is wrong. Check each code and each letter's value."}
+              </AppText>
+            )}
+            {offers.map((offer) => (
+              <Button
+                key={keyOf(offer)}
+                kind="outline"
+                label={`Read ${wayOf(offer)}`}
+                onPress={() => setChosenKey(keyOf(offer))}
+              />
+            ))}
+          </>
+        )}
+      </ResultArea>
+    </ToolPage>
+  );
+}

@@ -1,0 +1,96 @@
+import { sniffAudioFormat } from "@/src/lib/morse/audio-format";
+import { decodeSound } from "@/src/lib/morse/decode-sound";
+import { openWav } from "@/src/lib/morse/wav";
+import type { PlatformDecoder } from "@/src/services/audio/platform-decoder.types";
+import type { OutsideFile } from "@/src/services/files/files.types";
+import { download } from "@/src/services/network/download";
+import { DownloadError } from "@/src/services/network/download-error";
+
+const MAX_MEGABYTES = 20;
+
+/** Its message is a sentence for the user. */
+export class AudioFileError extends Error {}
+
+export interface FileProgress {
+  label: string;
+  /** Unset while the end is not known. */
+  share?: number;
+}
+
+export interface FileJob {
+  signal: AbortSignal;
+  report(progress: FileProgress): void;
+}
+
+export async function bytesOfFile(file: OutsideFile): Promise<Uint8Array> {
+  try {
+    if (file.size > MAX_MEGABYTES * 2 ** 20) {
+      throw new AudioFileError(`The file is larger than the limit of ${MAX_MEGABYTES} MB.`);
+    }
+    return await file.read(0, file.size);
+  } finally {
+    file.release?.();
+  }
+}
+
+/** The address to fetch, with https:// added if it names no scheme. Unset if it is no web address. */
+export function audioAddress(typed: string): string | undefined {
+  const text = typed.trim();
+  try {
+    const { protocol, hostname, href } = new URL(
+      /^[a-z][a-z\d+.-]*:(?!\d)/i.test(text) ? text : `https://${text}`,
+    );
+    return /^https?:$/.test(protocol) && /^[^\s%]+$/.test(hostname) ? href : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export async function bytesAtAddress(address: string, { signal, report }: FileJob): Promise<Uint8Array> {
+  report({ label: "Downloading" });
+  let shownLabel = "";
+  const onProgress = (received: number, total: number | undefined) => {
+    const label = `Downloading, ${(received / 2 ** 20).toFixed(1)} MB`;
+    if (label !== shownLabel) report({ label, share: total && received / total });
+    shownLabel = label;
+  };
+  try {
+    return (
+      await download(address, { maxMegabytes: MAX_MEGABYTES, maxSeconds: Infinity, signal, onProgress })
+    ).bytes;
+  } catch (error) {
+    if (!(error instanceof DownloadError)) throw error;
+    const advice =
+      error.failure === "too-large" ? "" : " Check the address, or save the file and choose it here.";
+    throw new AudioFileError(`Download failed. ${error.message}${advice}`);
+  }
+}
+
+export async function textOfAudio(
+  bytes: Uint8Array,
+  unpack: PlatformDecoder["decode"],
+  { signal, report }: FileJob,
+): Promise<string> {
+  const format = sniffAudioFormat(bytes);
+  if (!format) throw new AudioFileError("Unsupported format. Use a WAV, MP3, M4A, AAC or FLAC file.");
+
+  report({ label: "Opening the sound" });
+  const sound =
+    (format === "WAV" && openWav(bytes)) ||
+    (await unpack(bytes, signal).catch(() => {
+      throw new AudioFileError(
+        `This ${format} file could not be decoded. It may be damaged, too long, or in an unsupported encoding.`,
+      );
+    }));
+
+  const reading = await decodeSound(sound, {
+    signal,
+    onProgress: (share) => report({ label: "Decoding", share }),
+  });
+  if (reading.kind === "text") return reading.text;
+  throw new AudioFileError(
+    reading.kind === "silence"
+      ? "The file holds only silence, so there is no Morse to decode."
+      : "No Morse was found in this sound. Try a clearer recording, or cut out speech and music.",
+  );
+}
