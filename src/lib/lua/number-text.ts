@@ -1,4 +1,5 @@
 /** Numbers to text and back, as the C library does it for Lua 5.1. */
+import { stepOver } from "./guard";
 
 const MOST_DIGITS = 100;
 
@@ -52,6 +53,7 @@ const DECIMAL = /^[\t-\r ]*[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?[\t-\r ]*$/
 const HEXADECIMAL = /^[\t-\r ]*([+-]?)0x(?=\.?[\da-f])([\da-f]*)(?:\.([\da-f]*))?(?:p([+-]?\d+))?[\t-\r ]*$/i;
 
 export function textToNumber(text: string): number | undefined {
+  stepOver(text.length);
   if (DECIMAL.test(text)) return Number(text);
   const parts = HEXADECIMAL.exec(text);
   if (!parts) return undefined;

@@ -11,11 +11,10 @@ import type { Table } from "../vm/table";
 import { ENVIRONMENT_NAME, OP, OP_JOIN, instruction, jump } from "./instructions";
 import { translateChunk } from "./translator";
 
-/** The guard cannot interrupt the parser. */
-const LONGEST_SOURCE = 512 * 1024;
+/** The guard cannot interrupt all of the loading. */
+const LONGEST_CODE = 1024 * 1024;
 
 function parse(code: ByteString, name: ByteString): ParsedProto {
-  if (code.length > LONGEST_SOURCE) throw new LuaError("source text is over 512 KB", "chunk");
   const pieces = code === "" ? [] : [toBytes(code)];
   return withoutPatches(() => {
     const state = lstate.lua_newstate();
@@ -57,6 +56,7 @@ function adoptFunction(parsed: ParsedProto, program: Program, outerEnvironment: 
 
 /** Throws a `LuaError` of the kind "chunk". */
 export function loadProgram(code: ByteString, name: ByteString): Program {
+  if (code.length > LONGEST_CODE) throw new LuaError("the code is over 1 MB", "chunk");
   if (code.startsWith("\x1b")) return translateChunk(toBytes(code), { code, name });
   const program: Program = { loaded: { code, name }, prototypes: [] };
   adoptFunction(parse(code, name), program, 0);

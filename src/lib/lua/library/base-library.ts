@@ -12,9 +12,9 @@ import { MOST_RESULTS, NO_RESULTS, integerArgument, stringArgument, tableArgumen
 
 function tonumber(value: LuaValue, baseValue: LuaValue) {
   const base = integerArgument(baseValue, 2, 10);
-  if (typeof value === "string") stepOver(value.length);
   if (base === 10) return asNumber(value);
   const text = stringArgument(value, 1);
+  stepOver(text.length);
   if (base < 2 || base > 36) throw new ArgumentError(2, "base out of range");
   const [, sign, written] = /^[\t-\r ]*([+-]?)([\da-z]+)[\t-\r ]*$/i.exec(text) ?? [];
   const digits = base === 16 ? written?.replace(/^0x(?=.)/i, "") : written;

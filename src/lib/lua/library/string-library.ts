@@ -21,7 +21,6 @@ function byte(subject: LuaValue, from: LuaValue, to: LuaValue) {
   const first = integerArgument(from, 2, 1);
   const text = slice(stringArgument(subject, 1), first, integerArgument(to, 3, first));
   if (text.length >= MOST_RESULTS) throw new LuaError("stack overflow (string slice too long)");
-  stepOver(text.length);
   return text.length === 1 ? text.charCodeAt(0) : Array.from(toBytes(text));
 }
 

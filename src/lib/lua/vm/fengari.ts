@@ -3,6 +3,7 @@
  * never loaded. Order matters here, because its modules copy names from `llimits` and `lstring` on load.
  */
 import { fromBytes } from "../byte-string";
+import { stepOver } from "../guard";
 import { textToNumber } from "../number-text";
 import type { FengariModules } from "./fengari.types";
 
@@ -15,9 +16,16 @@ const lstring: FengariModules["lstring"] = require("fengari/src/lstring.js");
 const hashBytes = (bytes: Uint8Array) => "|" + fromBytes(bytes);
 const equalBytes = lstring.luaS_eqlngstr;
 lstring.luaS_hash = hashBytes;
-lstring.luaS_hashlongstr = (text) => (typeof text === "string" ? text : hashBytes(text.getstr()));
-lstring.luaS_eqlngstr = (left, right) =>
-  typeof left === "string" ? left === right : equalBytes(left, right);
+lstring.luaS_hashlongstr = (text) => {
+  if (typeof text !== "string") return hashBytes(text.getstr());
+  stepOver(text.length);
+  return text;
+};
+lstring.luaS_eqlngstr = (left, right) => {
+  if (typeof left !== "string") return equalBytes(left, right);
+  if (left.length > 1024) stepOver(left.length);
+  return left === right;
+};
 
 // lapi comes first, as in fengari's own entry point: the modules require each other in circles.
 export const lapi: FengariModules["lapi"] = require("fengari/src/lapi.js");
