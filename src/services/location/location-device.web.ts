@@ -1,11 +1,14 @@
 import { wrapBearing } from "@/src/lib/geo/sphere";
-import type { LocationDevice, LocationStatus } from "./location.types";
+import type { LocationDevice, LocationStatus, PositionFix } from "./location.types";
 import { toFix } from "./to-fix";
 
 const PERMISSION_DENIED = 1;
 
 /** Safari's permission stays at "prompt" whatever the user answers, so the answer is kept here. */
 let lastAnswer: LocationStatus | undefined;
+
+/** While a watch runs, a browser leaves a separate request waiting until the user moves. */
+let watchedFix: PositionFix | undefined;
 
 const queryPermission = () => navigator.permissions.query({ name: "geolocation" });
 
@@ -44,15 +47,18 @@ export const locationDevice: LocationDevice = {
   watchFixes(onFix, onFailure) {
     const id = navigator.geolocation.watchPosition(
       // With no maximum age, a reading is the browser's word on where it is now, whenever it was measured.
-      (reading) => onFix({ ...toFix(reading), at: Date.now() }),
+      (reading) => onFix((watchedFix = { ...toFix(reading), at: Date.now() })),
       // After any other error the browser keeps trying.
       (error) => error.code === PERMISSION_DENIED && onFailure(),
       { enableHighAccuracy: true, maximumAge: 0 },
     );
-    return () => navigator.geolocation.clearWatch(id);
+    return () => {
+      navigator.geolocation.clearWatch(id);
+      watchedFix = undefined;
+    };
   },
 
-  readFix: async () => toFix(await readOnce({ enableHighAccuracy: true, maximumAge: 0 })),
+  readFix: async () => watchedFix ?? toFix(await readOnce({ enableHighAccuracy: true, maximumAge: 0 })),
 
   watchHeading(onHeading) {
     // Browsers measure from magnetic north and do not give the declination.
