@@ -21,6 +21,14 @@ type Tool = {
 
 const tools = [
   // Drawn
+  {
+    id: "projection",
+    title: "Waypoint projection",
+    summary: "From a start, a bearing and a distance",
+    coordinateParam: "from",
+    picture: () => require("@/src/components/tools/projection/projection-thumbnail").ProjectionThumbnail,
+    screen: () => require("@/app/tools/projection").default,
+  },
 
   // Coordinates
   {

@@ -10,6 +10,8 @@ export const TAB_BAR_HEIGHT = 58;
 export const MAX_CONTENT_WIDTH = 680;
 export const SPRING = { damping: 30, stiffness: 400, mass: 0.6 } as const;
 export const MONOSPACE = Platform.select({ ios: "Menlo", default: "monospace" });
+/** For SVG text, which a browser would otherwise set in a serif face. */
+export const DRAWING_FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' });
 
 // A phone enlarges text by itself. On the web, pixel sizes ignore the browser's font size unless we apply it.
 const browserTextScale =

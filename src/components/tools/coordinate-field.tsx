@@ -1,15 +1,16 @@
 import { getStringAsync } from "expo-clipboard";
 import { useState } from "react";
-import { ActivityIndicator, Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { Button } from "@/src/components/ui/button";
 import { Field } from "@/src/components/ui/field";
 import { IconButton } from "@/src/components/ui/icon-button";
 import { toast } from "@/src/features/notices/notices.store";
 import { formatDmm } from "@/src/lib/geo/format";
 import { parseCoordinate } from "@/src/lib/geo/parse-coordinate";
 import { currentPosition } from "@/src/services/location/position";
-import { useColors } from "@/src/theme/look";
-import { TARGET } from "@/src/theme/tokens";
+import { space, systemTextScale } from "@/src/theme/tokens";
 import { readingNote } from "./reading-note";
+import { useIsNarrow } from "./use-is-narrow";
 
 /** Digits, marks and letters on one keyboard. On Android, the password layout is the one with a row of digits. */
 export const MIXED_KEYBOARD = Platform.select({
@@ -26,7 +27,8 @@ interface CoordinateFieldProps {
 
 /** Takes a coordinate in any spelling and shows how it was read. Read its text with `parseCoordinate`. */
 export function CoordinateField({ label, value, onChangeText }: CoordinateFieldProps) {
-  const colors = useColors();
+  const isNarrow = useIsNarrow();
+  const wraps = isNarrow && systemTextScale() > 1.2;
   const [locating, setLocating] = useState(false);
   const [fix, setFix] = useState<{ text: string; accuracyM?: number }>();
   const reading = parseCoordinate(value);
@@ -65,37 +67,46 @@ export function CoordinateField({ label, value, onChangeText }: CoordinateFieldP
     return `Read as ${formatDmm(reading.coordinate)}${source}`;
   }
 
+  const buttons = [
+    { label: "Paste", icon: "clipboard-outline", onPress: () => void paste(), busy: false },
+    { label: "Use my position", icon: "locate-outline", onPress: locate, busy: locating },
+  ] as const;
+
   return (
-    <Field
-      label={label}
-      // A one-line field would drop a line break and join the numbers round it.
-      value={value.replace(/\r?\n/g, " ")}
-      onChangeText={onChangeText}
-      placeholder="Coordinates or a map link"
-      keyboardType={MIXED_KEYBOARD}
-      autoComplete="off"
-      returnKeyType="done"
-      hint={hintOf()}
-      error={locating ? undefined : note.error}
-      style={styles.input}
-      trailing={
-        <>
-          <IconButton
-            icon="clipboard-outline"
-            size={20}
-            tone="accent"
-            label="Paste"
-            onPress={() => void paste()}
-          />
-          {locating ? (
-            <ActivityIndicator aria-label="Finding your position" color={colors.accent} style={styles.wait} />
-          ) : (
-            <IconButton icon="locate-outline" tone="accent" label="Use my position" onPress={locate} />
-          )}
-        </>
-      }
-    />
+    <View>
+      <Field
+        label={label}
+        // A one-line field would drop a line break and join the numbers round it.
+        value={value.replace(/\r?\n/g, " ")}
+        onChangeText={onChangeText}
+        placeholder={isNarrow ? "Coordinates" : "Coordinates or a map link"}
+        multiline={wraps}
+        submitBehavior="blurAndSubmit"
+        keyboardType={wraps ? undefined : MIXED_KEYBOARD}
+        autoComplete="off"
+        returnKeyType="done"
+        hint={hintOf()}
+        error={locating ? undefined : note.error}
+        style={!isNarrow && styles.besideButtons}
+        trailing={
+          !isNarrow &&
+          buttons.map(({ busy, ...button }) => (
+            <IconButton key={button.label} {...button} size={20} tone="accent" disabled={busy} />
+          ))
+        }
+      />
+      {isNarrow && (
+        <View style={styles.below}>
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} kind="plain" compact />
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ input: { paddingRight: 0 }, wait: { width: TARGET } });
+const styles = StyleSheet.create({
+  besideButtons: { paddingRight: 0 },
+  below: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.sm },
+});

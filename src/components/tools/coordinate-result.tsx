@@ -8,27 +8,41 @@ import { formatDd, formatDmm, formatDms } from "@/src/lib/geo/format";
 import { space } from "@/src/theme/tokens";
 import { ResultRow } from "./result-area";
 import { SendToDialog } from "./send-to-dialog";
+import { useIsNarrow } from "./use-is-narrow";
 
 interface CoordinateResultProps {
   coordinate: Coordinate;
+  /** What the point is, over the main answer: "Target". */
+  title?: string;
   /** The pin's label in the maps app. */
   name?: string;
   /** Called before "Send to" opens another tool. */
   onLeave?(): void;
-  /** Rows that stand right under the main answer. */
+  /** Rows that stand right under the main answer. DD and DMS then move below the buttons, to keep those in view. */
   children?: ReactNode;
 }
 
 /** The result panel: the three formats with Copy, Open in Maps and Send to. In a tool it goes inside `ResultArea`. */
-export function CoordinateResult({ coordinate, name, onLeave, children }: CoordinateResultProps) {
+export function CoordinateResult({ coordinate, title, name, onLeave, children }: CoordinateResultProps) {
   const [sending, setSending] = useState(false);
+  const isNarrow = useIsNarrow();
+  // Where it must wrap, it wraps between its halves.
+  const shown = (text: string) => ({ copy: text, value: isNarrow ? text.replace(/ (?=[EW])/, "\n") : text });
+  const otherFormats = [
+    <ResultRow key="DD" label="DD" value={formatDd(coordinate)} />,
+    <ResultRow key="DMS" label="DMS" {...shown(formatDms(coordinate))} />,
+  ];
   return (
     <View style={styles.panel}>
       <Group>
-        <ResultRow main label="DMM" value={formatDmm(coordinate)} />
+        <ResultRow
+          main
+          label={title ? `${title}, DMM` : "DMM"}
+          subject="DMM"
+          {...shown(formatDmm(coordinate))}
+        />
         {children}
-        <ResultRow label="DD" value={formatDd(coordinate)} />
-        <ResultRow label="DMS" value={formatDms(coordinate)} />
+        {!children && otherFormats}
       </Group>
       <View style={styles.actions}>
         <Button
@@ -45,6 +59,7 @@ export function CoordinateResult({ coordinate, name, onLeave, children }: Coordi
           onPress={() => setSending(true)}
         />
       </View>
+      {!!children && <Group>{otherFormats}</Group>}
       {sending && (
         <SendToDialog coordinate={coordinate} onDismiss={() => setSending(false)} onLeave={onLeave} />
       )}

@@ -60,10 +60,12 @@ interface ResultRowProps {
   main?: boolean;
   /** What Copy takes, if not the value. */
   copy?: string;
+  /** Completes the name of the Copy button, if the label is too long for that. */
+  subject?: string;
 }
 
 /** One answer with its Copy button, as a row of a `Group`. */
-export function ResultRow({ label, value, main, copy = value }: ResultRowProps) {
+export function ResultRow({ label, value, main, copy = value, subject = label }: ResultRowProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -75,7 +77,7 @@ export function ResultRow({ label, value, main, copy = value }: ResultRowProps) 
           {value}
         </AppText>
       </View>
-      <CopyButton text={copy} subject={label} />
+      <CopyButton text={copy} subject={subject} />
     </View>
   );
 }

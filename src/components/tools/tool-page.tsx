@@ -4,10 +4,12 @@ import { View, type ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
+import { IconButton } from "@/src/components/ui/icon-button";
 import { ScrollPage } from "@/src/components/ui/page";
 import type { ToolControls } from "@/src/features/tools/tools.hooks";
 import { stylesFor } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
+import { useIsNarrow } from "./use-is-narrow";
 
 export interface ToolPageHandle {
   scrollToTop(): void;
@@ -27,6 +29,7 @@ interface ToolPageProps {
 export function ToolPage({ tool: { isBlank, clear, showExample }, example, children, ref }: ToolPageProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const scroll = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
   const scrollToTop = () => scroll.current?.scrollTo({ y: 0, animated });
@@ -36,12 +39,16 @@ export function ToolPage({ tool: { isBlank, clear, showExample }, example, child
   const latestClear = useRef(clear);
   useLayoutEffect(() => void (latestClear.current = clear));
   useLayoutEffect(() => {
+    const button = { label: "Clear", disabled: isBlank, onPress: () => latestClear.current() };
     navigation.setOptions({
-      headerRight: () => (
-        <Button label="Clear" kind="plain" compact disabled={isBlank} onPress={() => latestClear.current()} />
-      ),
+      headerRight: () =>
+        isNarrow ? (
+          <IconButton {...button} icon="trash-outline" tone="accent" />
+        ) : (
+          <Button {...button} kind="plain" compact />
+        ),
     });
-  }, [navigation, isBlank]);
+  }, [navigation, isBlank, isNarrow]);
 
   return (
     <ScrollPage ref={(view) => void (scroll.current = view)} contentContainerStyle={styles.content}>

@@ -54,3 +54,9 @@ export function formatDistance(metres: number): string {
 
 /** Whole degrees, 0–359. */
 export const formatBearing = (bearing: number): string => `${Math.round(bearing) % 360}°`;
+
+/** A small distance, such as a margin or a gap: `0.05 m`, `8.7 m`, `436 m`, `39.3 km`. */
+export function formatMargin(metres: number): string {
+  if (metres >= 9950) return formatDistance(metres);
+  return `${Number(metres < 1 ? metres.toPrecision(2) : metres.toFixed(metres < 100 ? 1 : 0))} m`;
+}

@@ -1,0 +1,1 @@
+export { ProjectionView as default } from "@/src/components/tools/projection/projection-view";

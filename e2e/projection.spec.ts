@@ -1,0 +1,150 @@
+import type { Page } from "@playwright/test";
+import { expect, expectAccessible, test } from "./support/test";
+
+const TAMPERE = "N 61° 29.850 E 023° 45.600";
+
+const link = (params: Record<string, string>) =>
+  `/tools/projection?${new URLSearchParams({ from: TAMPERE, ...params })}`;
+
+const partsOf = (page: Page) => ({
+  bearing: page.getByRole("textbox", { name: "Bearing" }),
+  distance: page.getByRole("textbox", { name: "Distance" }),
+  result: page.getByTestId("result"),
+  plot: page.getByRole("img", { name: "Compass plot" }),
+  button: (name: string) => page.getByRole("button", { name, exact: true }),
+});
+
+async function centreOf(locator: ReturnType<Page["locator"]>) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+test("a phrase typed with the keyboard alone is drawn, and opens in Maps", async ({ page, context }) => {
+  const { bearing, distance, result, plot, button } = partsOf(page);
+  await page.goto("/tools/projection");
+  await page.getByRole("textbox", { name: "Start" }).fill(TAMPERE);
+  const tabTo = async (control: typeof bearing) => {
+    for (
+      let presses = 0;
+      presses < 20 && !(await control.evaluate((node) => node.matches(":focus")));
+      presses++
+    )
+      await page.keyboard.press("Tab");
+    await expect(control).toBeFocused();
+  };
+
+  await tabTo(distance);
+  await page.keyboard.type("187,44");
+  await expect(page.getByTestId("plot-circle")).toBeVisible();
+  await page.keyboard.type(" m at 30,73°");
+  await expect(bearing).toHaveValue("30,73");
+  await expect(result).toContainText("N 61° 29.937 E 023° 45.708");
+  await expect(plot).toHaveAccessibleName(
+    /An arrow of 187.44 m at 30.73°, towards NNE. Rings are 50 m apart/,
+  );
+  for (const part of [plot, bearing, distance, button("Open in Maps")])
+    await expect(part).toBeInViewport({ ratio: 1 });
+
+  await tabTo(button("Longer"));
+  await expect(distance).toHaveValue("187,44");
+  await page.keyboard.press("Enter");
+  await expect(distance).toHaveValue("188");
+  await tabTo(page.getByRole("tab", { name: "ft" }));
+  await page.keyboard.press("Space");
+  await expect(plot).toHaveAccessibleName(/188 ft/);
+  await expectAccessible(page);
+
+  await context.route("https://www.openstreetmap.org/**", (route) => route.fulfill({ body: "map" }));
+  await tabTo(button("Open in Maps"));
+  const [maps] = await Promise.all([context.waitForEvent("page"), page.keyboard.press("Enter")]);
+  await expect(maps).toHaveURL(/mlat=61\.497943&mlon=23\.760552/);
+});
+
+test("only the handle drags, the scale holds still meanwhile, and a drag can be undone", async ({ page }) => {
+  const { bearing, distance, plot, button } = partsOf(page);
+  await page.goto(link({ bearing: "NE", distance: "187,44" }));
+  await expect(distance).toHaveValue("187,44");
+  const centre = await centreOf(plot);
+
+  await page.mouse.move(centre.x - 60, centre.y + 40);
+  await page.mouse.down();
+  await page.mouse.move(centre.x - 60, centre.y - 40, { steps: 3 });
+  await page.mouse.up();
+  await page.getByTestId("projection-handle").click();
+  await expect(bearing).toHaveValue("NE");
+
+  await page.getByTestId("projection-handle").hover();
+  await page.mouse.down();
+  await page.mouse.move(centre.x - 180, centre.y, { steps: 6 });
+  await expect(bearing).toHaveValue("270");
+  await expect(distance).toHaveValue("250");
+  await expect(plot).toHaveAccessibleName(/Rings are 50 m apart/);
+  await page.mouse.up();
+  await expect(plot).toHaveAccessibleName(/250 m at 270°.*Rings are 100 m apart/);
+
+  await button("Undo drag").click();
+  await expect(bearing).toHaveValue("NE");
+  await expect(distance).toHaveValue("187,44");
+});
+
+test("legs are chained, edited, removed and remembered", async ({ page }) => {
+  const { bearing, distance, result, button } = partsOf(page);
+  const totals = page.getByTestId("leg-totals");
+  await page.goto(link({ bearing: "0", distance: "0,3", unit: "km" }));
+  await button("Continue from here").click();
+  await expect(bearing).toBeInViewport();
+  await bearing.fill("E");
+  await expect(page.getByTestId("plot-ray")).toBeAttached();
+  await distance.fill("400 m");
+  await expect(result).toContainText("N 61° 30.012 E 023° 46.052");
+  await expect(totals).toContainText(/Total 700 m.*500 m at 233°/);
+  await expect(page.getByTestId("plot-legs")).toBeAttached();
+
+  await page.reload();
+  await page.getByRole("radio", { name: "Leg 1" }).click();
+  await bearing.fill("S");
+  await expect(totals).toContainText("at 307°");
+  await expectAccessible(page);
+
+  await button("Remove leg 1").click();
+  await expect(result).toContainText("N 61° 29.850 E 023° 46.052");
+  await button("Undo").click();
+  await expect(totals).toContainText("Total 700 m");
+});
+
+test("a link with formulas gives both earth models, and the point can be sent on", async ({ page }) => {
+  const { result, button } = partsOf(page);
+  await page.goto(link({ distance: "A×100 m at BC°", A: "10", B: "9" }));
+  await expect(page.getByText("C has no value yet")).toBeVisible();
+  await page.getByRole("textbox", { name: "C", exact: true }).fill("0");
+  await expect(result).toContainText(/46\.731.*3\.7 m away.*46\.727.*±8\.7 m sideways/);
+  await button("Use WGS84").click();
+  await expect(result).toContainText(/on WGS84.*46\.727.*On the sphere.*46\.731/);
+
+  await button("Send to").click();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Coordinate converter" }).click();
+  await expect(page.getByRole("textbox", { name: "Coordinate" })).toHaveValue(
+    /^61\.49749870\d+, 23\.77877610\d+$/,
+  );
+  await button("Back").click();
+  await expect(button("Use the sphere")).toBeVisible();
+});
+
+test.describe("with location on", () => {
+  test.use({
+    permissions: ["geolocation"],
+    geolocation: { latitude: 61.4975, longitude: 23.76, accuracy: 5 },
+  });
+
+  test("the plot shows you, and the way to the target follows", async ({ page, context }) => {
+    const { result, button } = partsOf(page);
+    await page.goto("/tools/projection?bearing=0&distance=200");
+    await button("Use my position").click();
+    await expect(page.getByRole("textbox", { name: "Start" })).toHaveValue(TAMPERE);
+    await expect(result).toContainText("200 m from you, at 0°");
+    await expect(page.getByTestId("plot-me")).toBeVisible();
+    await context.setGeolocation({ latitude: 61.4984, longitude: 23.76, accuracy: 5 });
+    await expect(result).toContainText("100 m from you, at 0°");
+  });
+});

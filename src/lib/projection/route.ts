@@ -1,0 +1,66 @@
+import type { Coordinate } from "@/src/lib/geo/coordinate";
+import {
+  courseBetween,
+  destinationOf,
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+  type Course,
+} from "@/src/lib/geo/sphere";
+import { METRES_PER } from "@/src/lib/geo/units";
+import { destinationOnWgs84 } from "@/src/lib/geo/wgs84";
+import type { Leg } from "./read-leg";
+
+export type EarthModel = "sphere" | "wgs84";
+
+const DESTINATION = { sphere: destinationOf, wgs84: destinationOnWgs84 };
+const THOUSANDTHS_PER_DEGREE = 60_000;
+
+export interface Stretch {
+  from: Coordinate;
+  to: Coordinate;
+  course: Course;
+}
+
+/** The point that a reader of the printed DMM coordinate has. */
+export function asPrinted({ lat, lon }: Coordinate): Coordinate {
+  const round = (degrees: number) =>
+    (Math.sign(degrees) * Math.round(Math.abs(degrees) * THOUSANDTHS_PER_DEGREE)) / THOUSANDTHS_PER_DEGREE;
+  return { lat: round(lat), lon: round(lon) };
+}
+
+/** Follows the legs as far as they are complete. Each starts from the printed end of the one before. */
+export function walk(start: Coordinate, courses: (Course | undefined)[], model: EarthModel): Stretch[] {
+  const stretches: Stretch[] = [];
+  let from = start;
+  for (const course of courses) {
+    if (!course) break;
+    const to = DESTINATION[model](from, course);
+    stretches.push({ from, to, course });
+    from = asPrinted(to);
+  }
+  return stretches;
+}
+
+export function totalsOf(stretches: Stretch[]): { totalM: number; home: Course } | undefined {
+  const [first, last] = [stretches[0], stretches.at(-1)];
+  if (!first || !last) return undefined;
+  return {
+    totalM: stretches.reduce((sum, { course }) => sum + course.distanceM, 0),
+    home: courseBetween(last.to, first.from),
+  };
+}
+
+export interface SearchArea {
+  sidewaysM: number;
+  alongM: number;
+}
+
+/** How far from the computed point the true one may lie, given the digits of the bearing and the distance. */
+export function searchAreaOf({ bearing, distance, course, text }: Leg): SearchArea | undefined {
+  if (!course || bearing.status !== "ok" || distance.status !== "ok") return undefined;
+  const circleRadiusM = EARTH_RADIUS_M * Math.abs(Math.sin(course.distanceM / EARTH_RADIUS_M));
+  return {
+    sidewaysM: circleRadiusM * bearing.slack * RADIANS_PER_DEGREE,
+    alongM: distance.slack * METRES_PER[text.unit],
+  };
+}
