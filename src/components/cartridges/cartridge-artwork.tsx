@@ -5,10 +5,14 @@ import { useArtwork } from "@/src/features/cartridges/cartridges.hooks";
 import type { Cartridge } from "@/src/features/cartridges/cartridges.store";
 import { stylesFor } from "@/src/theme/look";
 import { wash } from "@/src/theme/palette";
+import { corner } from "@/src/theme/tokens";
 import { ArtworkPlaceholder } from "./artwork-placeholder";
 
-/** Many pictures were made for a GPS unit's screen, and some are 32 px icons. */
-const MOST_ENLARGEMENT = 3;
+export const POSTER_RATIO = 3 / 2;
+/** A picture this near to the poster's shape fills it. */
+const MOST_CROP = 0.2;
+/** Some cartridges have only a 32 px icon, which cannot be stretched over a poster. */
+const LARGEST_ICON = 96;
 
 interface ArtworkProps {
   cartridge: Cartridge;
@@ -45,18 +49,16 @@ export function CartridgeArtwork({ cartridge, large, style }: ArtworkProps) {
 function WholePicture({ uri }: { uri: string }) {
   const styles = useStyles();
   const [size, setSize] = useState<{ width: number; height: number }>();
-  const limit = size && {
-    maxWidth: size.width * MOST_ENLARGEMENT,
-    maxHeight: size.height * MOST_ENLARGEMENT,
-  };
+  const isIcon = size && Math.max(size.width, size.height) <= LARGEST_ICON;
+  const nearlyFits = size && Math.abs(size.width / size.height / POSTER_RATIO - 1) < MOST_CROP;
   return (
     <Image
       accessibilityLabel=""
       source={{ uri }}
-      contentFit="contain"
+      contentFit={nearlyFits ? "cover" : "contain"}
       cachePolicy="memory"
       onLoad={({ source }) => setSize((known) => known ?? source)}
-      style={[styles.whole, limit ?? styles.unmeasured]}
+      style={[isIcon ? styles.icon : StyleSheet.absoluteFill, !size && styles.unmeasured]}
     />
   );
 }
@@ -70,6 +72,6 @@ const useStyles = stylesFor((colors) => ({
   },
   // A blur fades out at its edges, so they lie outside the frame.
   blur: { position: "absolute", top: -48, right: -48, bottom: -48, left: -48, opacity: 0.6 },
-  whole: { width: "100%", height: "100%" },
+  icon: { width: LARGEST_ICON, height: LARGEST_ICON, borderRadius: corner.lg },
   unmeasured: { opacity: 0 },
 }));

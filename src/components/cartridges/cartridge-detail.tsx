@@ -12,8 +12,8 @@ import { Row } from "@/src/components/ui/row";
 import { deleteCartridge } from "@/src/features/cartridges/cartridges.actions";
 import { useCartridge, useCartridgeFile } from "@/src/features/cartridges/cartridges.hooks";
 import { type Cartridge, titleOf } from "@/src/features/cartridges/cartridges.store";
-import { corner, space } from "@/src/theme/tokens";
-import { CartridgeArtwork } from "./cartridge-artwork";
+import { corner, font, space } from "@/src/theme/tokens";
+import { CartridgeArtwork, POSTER_RATIO } from "./cartridge-artwork";
 import { cartridgeFacts } from "./cartridge-facts";
 import { CartridgeStatus } from "./cartridge-status";
 import { CompletionCard } from "./completion-card";
@@ -47,7 +47,7 @@ function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): voi
         style={[styles.artwork, cartridge.artworkId === undefined && styles.placeholder]}
       />
       <View style={styles.head}>
-        <AppText role="heading" aria-level={2} variant="pageTitle">
+        <AppText role="heading" aria-level={2} style={styles.name}>
           {titleOf(cartridge)}
         </AppText>
         <View style={styles.byline}>
@@ -57,23 +57,31 @@ function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): voi
           <CartridgeStatus status={cartridge.status} />
         </View>
       </View>
-      {!!cartridge.completionCode && <CompletionCard code={cartridge.completionCode} />}
-      <PlayActions cartridgeId={cartridge.id} />
-      {isError && (
+      {!!cartridge.completionCode && (
+        <CompletionCard code={cartridge.completionCode} isSample={cartridge.isSample} />
+      )}
+      {isError ? (
         <Banner
           tone="danger"
           title="This cartridge’s file cannot be read"
           detail="Import it again and choose Replace. Your saved games are kept."
         />
+      ) : (
+        <PlayActions cartridgeId={cartridge.id} />
       )}
       {!!file?.header.description && (
         <AppText selectable reading>
           {file.header.description}
         </AppText>
       )}
+      {file && (
+        <AppText variant="small" tone="muted">
+          {cartridgeFacts(file)}
+        </AppText>
+      )}
       <StartGroup cartridge={cartridge} directions={file?.header.startDescription} />
       <EarlierSaves cartridgeId={cartridge.id} />
-      <Group footnote={file && cartridgeFacts(file)}>
+      <Group>
         <Row
           icon="trash-outline"
           title="Delete cartridge"
@@ -87,9 +95,10 @@ function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): voi
 }
 
 const styles = StyleSheet.create({
-  artwork: { width: "100%", aspectRatio: 3 / 2, borderRadius: corner.lg },
+  artwork: { width: "100%", aspectRatio: POSTER_RATIO, borderRadius: corner.lg },
   placeholder: { aspectRatio: 2 },
   head: { gap: space.xs },
+  name: font(24, 30, "700"),
   byline: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -7,7 +7,7 @@ import { stylesFor } from "@/src/theme/look";
 import { wash } from "@/src/theme/palette";
 import { MONOSPACE, space } from "@/src/theme/tokens";
 
-export function CompletionCard({ code }: { code: string }) {
+export function CompletionCard({ code, isSample }: { code: string; isSample: boolean }) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -16,21 +16,28 @@ export function CompletionCard({ code }: { code: string }) {
         <AppText role="heading" aria-level={2} variant="label" style={styles.words}>
           Completion code
         </AppText>
-      </View>
-      <View style={styles.line}>
-        <AppText selectable variant="heading" style={[styles.words, styles.code]}>
-          {code}
-        </AppText>
         <CopyButton text={code} subject="completion code" />
       </View>
-      <AppText variant="small">Enter it on the cartridge’s page at wherigo.com to log your game.</AppText>
+      <AppText selectable variant="heading" style={styles.code}>
+        {code}
+      </AppText>
+      <AppText variant="small">
+        {isSample
+          ? "Other cartridges end with a code like this, which logs your game at wherigo.com."
+          : "Enter it on the cartridge’s page at wherigo.com to log your game."}
+      </AppText>
     </Card>
   );
 }
 
 const useStyles = stylesFor((colors) => ({
-  card: { backgroundColor: wash(colors.success), borderColor: wash(colors.success, 0.3) },
+  card: {
+    paddingTop: space.xs,
+    paddingRight: space.xs,
+    backgroundColor: wash(colors.success),
+    borderColor: wash(colors.success, 0.3),
+  },
   line: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flex: 1 },
-  code: { fontFamily: MONOSPACE, letterSpacing: 1 },
+  code: { fontFamily: MONOSPACE, letterSpacing: 1, marginBottom: space.sm },
 }));

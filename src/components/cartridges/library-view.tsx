@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
 import { ScrollPage, TabPage } from "@/src/components/ui/page";
@@ -52,7 +51,8 @@ function EmptyLibrary() {
 function CartridgeList({ cartridges }: { cartridges: Cartridge[] }) {
   const navigation = useNavigation();
   return (
-    <FlashList
+    // Recycled rows would put the cards out of order for a keyboard or a screen reader.
+    <FlatList
       data={cartridges}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -61,8 +61,6 @@ function CartridgeList({ cartridges }: { cartridges: Cartridge[] }) {
           onPress={() => navigation.navigate("Cartridge", { cartridgeId: item.id })}
         />
       )}
-      // By default a card added at the top would arrive above the visible part.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={cartridges.some(({ isSample }) => isSample) ? null : <SampleButton />}
       contentContainerStyle={styles.list}
     />

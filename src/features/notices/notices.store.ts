@@ -47,7 +47,11 @@ export function ask<const Value extends string>(question: Question<Value>): Prom
       useNotices.setState(({ questions }) => ({ questions: questions.filter((open) => open.id !== id) }));
       resolve(question.choices[choiceIndex]?.value);
     };
-    useNotices.setState(({ questions }) => ({ questions: [...questions, { ...question, id, settle }] }));
+    // A toast would cover the dialog's buttons.
+    useNotices.setState(({ questions }) => ({
+      toast: undefined,
+      questions: [...questions, { ...question, id, settle }],
+    }));
   });
 }
 

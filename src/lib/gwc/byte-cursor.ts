@@ -1,3 +1,4 @@
+import { fromBytes } from "@/src/lib/lua/byte-string";
 import type { ByteString } from "@/src/lib/lua/lua.types";
 import type { ByteSource } from "./byte-source";
 import { damagedCartridge } from "./cartridge-error";
@@ -37,9 +38,9 @@ export class ByteCursor {
 
   /** Bytes up to a zero. */
   string(): ByteString {
-    let text = "";
-    for (let byte = this.u8(); byte !== 0; byte = this.u8()) text += String.fromCharCode(byte);
-    return text;
+    const end = this.bytes.indexOf(0, this.position);
+    if (end < 0) throw damagedCartridge();
+    return fromBytes(this.bytes.subarray(this.skip(end + 1 - this.position), end));
   }
 }
 

@@ -1,3 +1,4 @@
+import { fromBytes } from "@/src/lib/lua/byte-string";
 import type { GameProgram, MediaId } from "@/src/lib/wherigo/game.types";
 import { checkRange, cursorAt, readRange } from "./byte-cursor";
 import type { ByteSource } from "./byte-source";
@@ -65,7 +66,7 @@ export async function readCartridge(source: ByteSource): Promise<CartridgeFile> 
 }
 
 const readSignature = async (source: ByteSource, offset: number, length: number) =>
-  String.fromCharCode(...(await readRange(source, offset, length)));
+  fromBytes(await readRange(source, offset, length));
 
 async function checkSignature(source: ByteSource) {
   if (source.size === 0) throw notACartridge("The file is empty. Download it again.");

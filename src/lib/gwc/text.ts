@@ -1,14 +1,13 @@
+import { toBytes } from "@/src/lib/lua/byte-string";
 import type { ByteString } from "@/src/lib/lua/lua.types";
 
 const entities: Record<string, string> = { "&nbsp;": " ", "&lt;": "<", "&gt;": ">", "&amp;": "&" };
 
 /** The one place where a cartridge's bytes become text for a person. */
 export function displayText(bytes: ByteString): string {
-  const encoded = new Uint8Array(bytes.length);
-  for (let index = 0; index < bytes.length; index++) encoded[index] = bytes.charCodeAt(index);
   return (
     new TextDecoder()
-      .decode(encoded)
+      .decode(toBytes(bytes))
       .replace(/\r\n?/g, "\n")
       // Compilers write a line break as <BR> and a newline together.
       .replace(/<br *\/?>\n?/gi, "\n")

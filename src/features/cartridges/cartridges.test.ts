@@ -1,0 +1,195 @@
+import { readFileSync } from "node:fs";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { ask, tell } from "@/src/features/notices/notices.store";
+import { sourceOfBytes } from "@/src/lib/gwc/byte-source";
+import { packCartridge } from "@/src/lib/gwc/testing/pack-cartridge";
+import { openBundledFile, pickFile } from "@/src/services/files/outside-files";
+import { files, memoryFiles } from "@/src/services/files/testing/memory-files";
+import { loadRecords } from "@/src/services/storage/records";
+import { fileCache, gwcName, loadMedia, loadProgram, savesFolder } from "./cartridge-files";
+import { addSample, deleteCartridge, importPickedFile, useImport } from "./cartridges.actions";
+import { findCartridge, markCompleted, markInProgress, titleOf, useLibrary } from "./cartridges.store";
+
+jest.mock("@/src/services/files/files", () => require("@/src/services/files/testing/memory-files"));
+jest.mock("@/src/services/files/outside-files", () => ({ pickFile: jest.fn(), openBundledFile: jest.fn() }));
+jest.mock("@/src/features/notices/notices.store");
+jest.mock("expo-crypto", () => require("node:crypto"));
+
+const sample = readFileSync("assets/sample/sauna-elf.gwc");
+const picture = (text) => ({ format: "png", bytes: Buffer.from(text) });
+const gwc = (program = "one", parts = {}) =>
+  packCartridge({
+    chunk: Buffer.from(`\x1bLuaQ${program}`),
+    name: "Kätkö",
+    author: "Aino",
+    posterId: 1,
+    media: [picture("poster")],
+    ...parts,
+  });
+
+const release = jest.fn();
+const library = () => useLibrary.getState().cartridges;
+const programOf = async (id) => Buffer.from((await loadProgram(id)).chunk.subarray(5)).toString();
+const savesOf = (id) => files.list(savesFolder(id));
+
+function importing(bytes, answer?) {
+  pickFile.mockResolvedValueOnce({ ...sourceOfBytes(bytes), release });
+  ask.mockResolvedValue(answer);
+  return importPickedFile();
+}
+
+async function gameUnderWay() {
+  const id = await importing(gwc());
+  markInProgress(id);
+  await files.write(`${savesFolder(id)}/1.json`, "{}");
+  await useLibrary.written();
+  return id;
+}
+
+beforeAll(loadRecords);
+beforeEach(async () => {
+  useLibrary.setState({ cartridges: [] });
+  await useLibrary.written();
+  memoryFiles.reset();
+  fileCache.clear();
+  jest.clearAllMocks();
+});
+
+describe("importing", () => {
+  test("adds a new cartridge, whose program and media can be loaded", async () => {
+    const id = await importing(gwc("one", { start: { lat: 61.5, lon: 23.7 } }));
+    expect(library()).toMatchObject([
+      { id, name: "Kätkö", author: "Aino", status: "new", start: { lat: 61.5, lon: 23.7 }, artworkId: 1 },
+    ]);
+    expect(library()[0].completionCode).toBeUndefined();
+    expect(await programOf(id)).toBe("one");
+    const media = await loadMedia(id, 1);
+    expect(media).toMatchObject({ kind: "image", format: "png" });
+    expect(await files.readText(media.uri.replace("memory:///", ""))).toBe("poster");
+    expect(await loadMedia(id, 2)).toBeUndefined();
+    expect(release).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ["text", Buffer.from("Dear diary")],
+    ["cut off", gwc().subarray(0, -1)],
+  ])("a file that is %s leaves nothing behind", async (_, bytes) => {
+    await importing(bytes);
+    expect(tell.mock.calls.map(([title]) => title)).toEqual(["Not a valid cartridge file"]);
+    expect([library(), memoryFiles.names()]).toEqual([[], []]);
+    expect(release).toHaveBeenCalledTimes(1);
+  });
+
+  test("a cancelled picker says nothing", async () => {
+    expect(await importPickedFile()).toBeUndefined();
+    expect(tell).not.toHaveBeenCalled();
+  });
+
+  test("a large file shows its progress until it is in", async () => {
+    const seen = [];
+    const stop = useImport.subscribe(({ progress }) => seen.push(progress));
+    await importing(gwc("one", { media: [{ format: "mp3", bytes: Buffer.alloc(3e6) }] }));
+    stop();
+    expect(seen).toEqual([{ share: 0 }, { name: "Kätkö", share: 1 }, undefined]);
+  });
+
+  test("a nameless cartridge gets a name, and an endless one is cut", async () => {
+    await importing(gwc("one", { name: "&nbsp;", author: "a<BR>".repeat(50_000) }));
+    expect(library()[0]).toMatchObject({ name: "Untitled cartridge", author: "a ".repeat(100) });
+  });
+
+  test("only the library's own button makes a sample", async () => {
+    openBundledFile.mockResolvedValue(sourceOfBytes(sample));
+    const id = await addSample();
+    expect(findCartridge(id).isSample).toBe(true);
+    await importing(sample, "replace");
+    await importing(sample, "keep-both");
+    expect(library().map(({ isSample }) => isSample)).toEqual([false, false]);
+  });
+});
+
+describe("the same name and author", () => {
+  test("can be kept side by side, even when they arrive together", async () => {
+    await Promise.all(["a", "b", "c"].map((program) => importing(gwc(program), "keep-both")));
+    expect(library().map(titleOf)).toEqual(["Kätkö", "Kätkö (2)", "Kätkö (3)"]);
+    expect(await Promise.all(library().map(({ id }) => programOf(id)))).toEqual(["a", "b", "c"]);
+  });
+
+  test("is not asked about for another author", async () => {
+    await importing(gwc());
+    await importing(gwc("one", { author: "Eino" }));
+    expect(ask).not.toHaveBeenCalled();
+    expect(library()).toHaveLength(2);
+  });
+
+  test("Replace with the same program keeps the saved game, and takes the new pictures", async () => {
+    const id = await gameUnderWay();
+    await loadMedia(id, 1);
+    await importing(gwc("one", { media: [picture("fresh")] }), "replace");
+    expect(ask.mock.lastCall[0].message).toContain("keeps your saved game");
+    expect(library()).toMatchObject([{ id, status: "in-progress" }]);
+    expect(memoryFiles.names()).toEqual([gwcName(library()[0]), `${savesFolder(id)}/1.json`].sort());
+    expect(await files.readText((await loadMedia(id, 1)).uri.replace("memory:///", ""))).toBe("fresh");
+  });
+
+  test("Replace with another program warns, and ends the saved game", async () => {
+    const id = await gameUnderWay();
+    await importing(gwc("two"), "replace");
+    expect(ask.mock.lastCall[0].message).toContain("will end your saved game");
+    expect(library()).toMatchObject([{ id, status: "new" }]);
+    expect(await programOf(id)).toBe("two");
+    expect(await savesOf(id)).toEqual([]);
+  });
+
+  test("Replace repairs a lost file and keeps the saves", async () => {
+    const id = await gameUnderWay();
+    await files.remove(gwcName(library()[0]));
+    await expect(loadProgram(id)).rejects.toThrow("Import it again");
+    await importing(gwc(), "replace");
+    expect(await programOf(id)).toBe("one");
+    expect(await savesOf(id)).toEqual(["1.json"]);
+  });
+
+  test.each([
+    ["is cancelled", undefined, () => undefined, 0],
+    ["cannot write the file", "replace", () => (memoryFiles.full = true), 1],
+    ["cannot write the record", "replace", () => AsyncStorage.setItem.mockRejectedValueOnce(new Error()), 1],
+  ])("a Replace that %s loses nothing", async (_, answer, breakStorage, messages) => {
+    const id = await gameUnderWay();
+    const before = [library(), memoryFiles.names()];
+    breakStorage();
+    await importing(gwc("two"), answer);
+    expect([library(), memoryFiles.names()]).toEqual(before);
+    expect(await programOf(id)).toBe("one");
+    expect(tell).toHaveBeenCalledTimes(messages);
+  });
+});
+
+test("Completed and the code outlive playing again and Replace", async () => {
+  const id = await gameUnderWay();
+  markCompleted(id, "CODE");
+  markInProgress(id);
+  markCompleted(id, "");
+  await importing(gwc("two"), "replace");
+  expect(library()).toMatchObject([{ status: "completed", completionCode: "CODE" }]);
+});
+
+test("a medium that could not be extracted is tried again", async () => {
+  const id = await importing(gwc());
+  memoryFiles.full = true;
+  expect(await loadMedia(id, 1)).toBeUndefined();
+  memoryFiles.full = false;
+  expect(await loadMedia(id, 1)).toMatchObject({ format: "png" });
+});
+
+test("Delete asks first, and then removes that cartridge alone", async () => {
+  const other = findCartridge(await importing(gwc("one", { name: "Other" })));
+  const cartridge = findCartridge(await gameUnderWay());
+  const onConfirmed = jest.fn();
+  await deleteCartridge(cartridge, onConfirmed);
+  expect(library()).toHaveLength(2);
+  ask.mockResolvedValue("delete");
+  await deleteCartridge(cartridge, onConfirmed);
+  expect(onConfirmed).toHaveBeenCalledTimes(1);
+  expect([library(), memoryFiles.names()]).toEqual([[other], [gwcName(other)]]);
+});
