@@ -18,3 +18,5 @@ jest.mock("react-native-maps", () => ({
   Polygon: "MapPolygon",
   Polyline: "MapPolyline",
 }));
+// Icons would load their font after each test has ended.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));

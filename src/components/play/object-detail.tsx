@@ -9,7 +9,7 @@ import { Pill } from "@/src/components/ui/pill";
 import { Row } from "@/src/components/ui/row";
 import { showInMaps } from "@/src/features/notices/notices.actions";
 import type { PlaySession } from "@/src/features/play/play.session";
-import { usePlay } from "@/src/features/play/play.store";
+import { showList, usePlay } from "@/src/features/play/play.store";
 import { formatDmm } from "@/src/lib/geo/format";
 import type { ObjectView } from "@/src/lib/wherigo/game.types";
 import { space } from "@/src/theme/tokens";
@@ -42,7 +42,7 @@ export function ObjectDetail({ session, object }: { session: PlaySession; object
         <IconButton
           icon="chevron-back"
           label="Return to the list"
-          onPress={() => usePlay.setState({ detailId: undefined })}
+          onPress={() => showList(usePlay.getState().list)}
         />
         <View style={styles.titles}>
           <AppText role="heading" aria-level={2} variant="title" style={styles.name}>

@@ -42,12 +42,11 @@ export function PlaySheet({ session, stageHeight, onCover }: PlaySheetProps) {
   const detail = usePlay(({ view, detailId }) => view && objectById(view, detailId));
   const sheetCalls = usePlay((state) => state.sheetCalls);
 
-  const tall = Math.max(headHeight + 2, stageHeight - MAP_SLIVER);
-  const half = Math.min(
-    tall - 1,
-    headHeight + Math.round(Math.max(stageHeight * 0.3, 132 * systemTextScale())),
+  const half = Math.max(
+    headHeight + 1,
+    Math.round(Math.min(stageHeight * 0.55, headHeight + 216 * systemTextScale())),
   );
-  const heights = [headHeight, half, tall];
+  const heights = [headHeight, half, Math.max(half + 1, stageHeight - MAP_SLIVER)];
   const covered = heights[index] ?? half;
   useEffect(() => onCover(covered), [covered, onCover]);
 

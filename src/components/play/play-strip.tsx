@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
 import { Banner } from "@/src/components/ui/banner";
 import { Button } from "@/src/components/ui/button";
-import { saveGame } from "@/src/features/play/play.leaving";
+import { SAVE_FAILURES, saveGame } from "@/src/features/play/play.leaving";
 import type { PlaySession } from "@/src/features/play/play.session";
 import { setPromptAside, usePlay } from "@/src/features/play/play.store";
 import { stylesFor } from "@/src/theme/look";
@@ -14,17 +14,17 @@ const STATUS_SHOWN_MS = 8000;
 /** What floats just above the sheet: a failed save, the cartridge's status line, and a prompt that was set aside. */
 export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: number | undefined }) {
   const styles = useStyles();
-  const saveFailing = usePlay((state) => state.saveFailing);
+  const saveFailure = usePlay((state) => state.saveFailure);
   const status = usePlay((state) => state.view?.statusText);
   const waiting = usePlay((state) => (state.promptAside ? state.view?.prompt?.kind : undefined));
   return (
     <View style={[styles.strip, bottom === undefined ? styles.onTop : { bottom }]}>
-      {saveFailing && (
+      {saveFailure && (
         <View style={styles.alert}>
           <Banner
             tone="danger"
             title="Your progress is not being saved"
-            detail="Storage may be full. Your previous save is untouched."
+            detail={SAVE_FAILURES[saveFailure]}
             action={{ label: "Try again", onPress: () => void saveGame(session) }}
           />
         </View>
@@ -33,7 +33,8 @@ export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: n
       {waiting && bottom !== undefined && (
         <Button
           icon={waiting === "message" ? "chatbubble-ellipses" : "help-circle"}
-          label={waiting === "message" ? "Open the message" : "Open the question"}
+          label={waiting === "message" ? "Open message" : "Open question"}
+          compact
           onPress={() => setPromptAside(false)}
           style={styles.reminder}
         />

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CoordinateText } from "@/src/components/tools/coordinate-text";
 import { Button } from "@/src/components/ui/button";
 import { Dialog } from "@/src/components/ui/dialog";
@@ -9,7 +9,7 @@ import type { PlaySession } from "@/src/features/play/play.session";
 import { setPromptAside, usePlay } from "@/src/features/play/play.store";
 import type { Prompt } from "@/src/lib/wherigo/game.types";
 import { announce } from "@/src/services/announce";
-import { space } from "@/src/theme/tokens";
+import { space, systemTextScale } from "@/src/theme/tokens";
 import { MediaPicture } from "./media-picture";
 
 /** The second half of a double tap, or a tap meant for the map, must not answer a prompt that has just appeared. */
@@ -34,6 +34,8 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
 
   const answer = (value: number | string) =>
     session.runner?.send({ type: "answer", promptId: id, answer: value });
+  const { width, height } = useWindowDimensions();
+  const roomy = width / systemTextScale() >= 280;
   const setAside = () => setPromptAside(true);
   return (
     <Dialog
@@ -50,14 +52,18 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
               onPress={() => session.runner?.speaker.replay()}
             />
           )}
-          <Button
-            compact
-            kind="plain"
-            icon="chevron-down"
-            label="Set aside"
-            onPress={setAside}
-            style={styles.aside}
-          />
+          {roomy ? (
+            <Button
+              compact
+              kind="plain"
+              icon="chevron-down"
+              label="Set aside"
+              onPress={setAside}
+              style={styles.aside}
+            />
+          ) : (
+            <IconButton icon="chevron-down" size={28} tone="accent" label="Set aside" onPress={setAside} />
+          )}
         </>
       }
       actions={
@@ -77,7 +83,11 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
         </View>
       }
     >
-      <MediaPicture cartridgeId={session.cartridgeId} media={media} maxHeight={260} />
+      <MediaPicture
+        cartridgeId={session.cartridgeId}
+        media={media}
+        maxHeight={Math.min(260, (height * 0.3) / systemTextScale())}
+      />
       {!!text && <CoordinateText testID="prompt-text" reading text={text} />}
     </Dialog>
   );

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/src/components/ui/app-text";
+import { useIsCovered } from "@/src/components/ui/overlay";
 import { Tappable } from "@/src/components/ui/tappable";
 import { dismissToast, useNotices } from "@/src/features/notices/notices.store";
 import { stylesFor, useColors } from "@/src/theme/look";
@@ -13,7 +14,9 @@ const SHOWN_WITH_ACTION_MS = 8000;
 export function ToastOutlet() {
   const styles = useStyles();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A dialog has its buttons at the bottom.
+  const covered = useIsCovered();
   const notice = useNotices((notices) => notices.toast);
 
   useEffect(() => {
@@ -25,7 +28,12 @@ export function ToastOutlet() {
   if (!notice) return null;
   const { text, tone = "accent", action } = notice;
   return (
-    <View style={[styles.strip, { bottom: bottom + TAB_BAR_HEIGHT + 6 }]}>
+    <View
+      style={[
+        styles.strip,
+        covered ? { top: top + TAB_BAR_HEIGHT } : { bottom: bottom + TAB_BAR_HEIGHT + 6 },
+      ]}
+    >
       <View testID="toast" style={[styles.toast, { borderLeftColor: colors[tone] }]}>
         <AppText variant="label" tone="onNight" style={styles.text}>
           {text}

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardSafeView } from "@/src/services/keyboard";
 import { stylesFor } from "@/src/theme/look";
-import { corner, space, TARGET } from "@/src/theme/tokens";
+import { corner, space, systemTextScale, TARGET } from "@/src/theme/tokens";
 import { AppText } from "./app-text";
 import { Overlay } from "./overlay";
 
@@ -32,6 +32,8 @@ export function Dialog({ title, onDismiss, ...card }: DialogProps) {
 function DialogCard({ title, headAction, page, children, actions }: Omit<DialogProps, "onDismiss">) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // With large text on a small screen, buttons that stayed in view would leave no room for what they answer.
+  const together = useWindowDimensions().height / systemTextScale() < 480 && !!children;
   return (
     <KeyboardSafeView style={styles.backdrop}>
       <View style={[styles.frame, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
@@ -51,9 +53,10 @@ function DialogCard({ title, headAction, page, children, actions }: Omit<DialogP
               keyboardShouldPersistTaps="handled"
             >
               {children}
+              {together && <View style={styles.inlineActions}>{actions}</View>}
             </ScrollView>
           )}
-          {actions && (
+          {actions && !together && (
             <ScrollView
               style={styles.actionScroll}
               contentContainerStyle={styles.actions}
@@ -94,5 +97,6 @@ const useStyles = stylesFor((colors) => ({
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
   // Long text gives way first; a long list of buttons scrolls by itself.
   actionScroll: { flexGrow: 0, flexShrink: 0, maxHeight: 340 },
+  inlineActions: { gap: space.sm },
   actions: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
 }));

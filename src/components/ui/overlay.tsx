@@ -13,6 +13,8 @@ interface OverlayProps {
 
 const useLayers = create<{ layers: ReadonlyMap<string, OverlayProps> }>(() => ({ layers: new Map() }));
 
+export const useIsCovered = (): boolean => useLayers(({ layers }) => layers.size > 0);
+
 function changeLayers(change: (layers: Map<string, OverlayProps>) => unknown) {
   const layers = new Map(useLayers.getState().layers);
   change(layers);

@@ -54,6 +54,12 @@ export function markInProgress(id: string): void {
   if (cartridge?.status === "new") putCartridge({ ...cartridge, status: "in-progress" });
 }
 
+/** For when the only game has been discarded. */
+export function markUnplayed(id: string): void {
+  const cartridge = findCartridge(id);
+  if (cartridge?.status === "in-progress") putCartridge({ ...cartridge, status: "new" });
+}
+
 export function markCompleted(id: string, code: string): void {
   const cartridge = findCartridge(id);
   if (cartridge) {

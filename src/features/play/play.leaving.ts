@@ -1,9 +1,18 @@
+import { markUnplayed } from "@/src/features/cartridges/cartridges.store";
 import { ask, tell, toast } from "@/src/features/notices/notices.store";
+import { listSaves, resumable } from "@/src/features/saves/saves.storage";
 import { whenSaved } from "@/src/features/saves/saves.words";
 import type { GameView, JournalEntry } from "@/src/lib/wherigo/game.types";
 import type { SavePoint } from "./play.saver";
 import type { PlaySession } from "./play.session";
 import { usePlay } from "./play.store";
+
+export const SAVE_FAILURES = {
+  storage:
+    "The device's storage may be full. Your previous save is untouched. Free some space and save again.",
+  cartridge:
+    "The cartridge is in the middle of something that cannot be saved. Your previous save is untouched. Play on and save again.",
+};
 
 const counted = (count: number, one: string, many: string) =>
   count > 0 ? [`${count} ${count === 1 ? one : many}`] : [];
@@ -54,12 +63,8 @@ export async function saveGame(session: PlaySession): Promise<boolean> {
     toast("Game saved", { tone: "success" });
     return true;
   }
-  // A script error in the cartridge's own saving code has its own dialog.
-  if (!usePlay.getState().trouble)
-    await tell(
-      "The game could not be saved",
-      "The device's storage may be full. Your previous save is untouched, and this game goes on. Free some space and save again.",
-    );
+  const { saveFailure, trouble } = usePlay.getState();
+  if (saveFailure && !trouble) await tell("The game could not be saved", SAVE_FAILURES[saveFailure]);
   return false;
 }
 
@@ -87,5 +92,7 @@ export async function leaveGame(session: PlaySession): Promise<boolean> {
   if (!(await runner.saver.returnToLastSave()))
     toast("There was no room to keep a copy of the discarded game", { tone: "danger" });
   runner.end();
+  if (resumable(await listSaves(session.cartridgeId).catch(() => [])).length === 0)
+    markUnplayed(session.cartridgeId);
   return true;
 }

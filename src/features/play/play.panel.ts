@@ -56,6 +56,7 @@ export function panelAfter(
   if (closedInStep(next.chosenId, before, view)) next.chosenId = undefined;
 
   for (const effect of effects) {
+    if (effect.type === "entered" && effect.id === next.chosenId) next.chosenId = undefined;
     if (effect.type !== "screen") continue;
     if (effect.screen === "main") next.detailId = undefined;
     else if (effect.screen !== "detail") next = { ...next, ...withList(next, effect.screen) };
@@ -68,8 +69,11 @@ export function panelAfter(
     if (effect.screen !== "main") next.sheetCalls++;
   }
 
-  const news = changedLists(before, view).filter((list) => list !== next.list && !next.marked.includes(list));
-  if (news.length > 0) next.marked = [...next.marked, ...news];
+  const inView = next.detailId === undefined ? next.list : undefined;
+  const marked = [...new Set([...next.marked, ...changedLists(before, view)])].filter(
+    (list) => list !== inView,
+  );
+  if (marked.join() !== next.marked.join()) next.marked = marked;
 
   if (view.prompt?.id !== before?.prompt?.id) {
     // A timer that replaces its prompt again and again must neither trap the player nor wipe what they type.

@@ -109,9 +109,6 @@ export class Runner {
   }
 
   private meet(problem: ScriptProblem) {
-    // The journal has every error. Asking again about the same one would trap the player behind a faulty timer.
-    if (!problem.fatal && this.knownProblems.has(problem.details)) return;
-    this.knownProblems.add(problem.details);
     const open = usePlay.getState().trouble;
     if (problem.fatal) {
       this.broken = true;
@@ -120,10 +117,19 @@ export class Runner {
     }
     if (open && !problem.fatal) return;
     usePlay.setState({ trouble: { ...open, problem } });
-    if (usePlay.getState().cover === "pocket") this.nudge();
+    this.nudge();
     if (open) return;
-    const offer = (lastSave: SavePoint["save"] | undefined) =>
-      this.stopped || usePlay.setState(({ trouble }) => ({ trouble: trouble && { ...trouble, lastSave } }));
-    this.saver.keepBeforeError().then(offer, () => offer(this.saver.point?.save));
+    // An error that comes again must not push out the save from before its first time.
+    const kept = this.knownProblems.has(problem.details)
+      ? this.saver.latestSave()
+      : this.saver.keepBeforeError();
+    this.knownProblems.add(problem.details);
+    void kept
+      .catch(() => this.saver.latestSave())
+      .then(
+        (lastSave) =>
+          this.stopped ||
+          usePlay.setState(({ trouble }) => ({ trouble: trouble && { ...trouble, lastSave } })),
+      );
   }
 }

@@ -1,7 +1,15 @@
-import { keepLatestSave, removeRecoveries, writeSave } from "@/src/features/saves/saves.storage";
+import {
+  keepLatestSave,
+  listSaves,
+  removeRecoveries,
+  resumable,
+  writeSave,
+} from "@/src/features/saves/saves.storage";
 import type { SaveFile, SaveKind } from "@/src/features/saves/saves.types";
 import type { Game, GameStep, GameView } from "@/src/lib/wherigo/game.types";
+import { SaveError } from "@/src/lib/wherigo/save-error";
 import { usePlay } from "./play.store";
+import type { PlayState } from "./play.types";
 
 const RECOVERY_DELAY_MS = 250;
 const RECOVERY_GAP_MS = 5000;
@@ -72,6 +80,12 @@ export class Saver {
     return keepLatestSave(this.cartridgeId, "preerror");
   }
 
+  /** The newest save, which the state after a script error must not replace before the player has chosen. */
+  async latestSave(): Promise<SaveFile | undefined> {
+    this.cancelRecovery();
+    return resumable(await listSaves(this.cartridgeId).catch(() => []))[0];
+  }
+
   /** Ends the game at its last real save, keeping one copy of anything later. Whether that copy was written. */
   async returnToLastSave(): Promise<boolean> {
     const kept = !this.unsaved || !!(await this.write("dropped"));
@@ -92,17 +106,19 @@ export class Saver {
 
   private async write(kind: SaveKind): Promise<SavePoint | undefined> {
     let point: SavePoint | undefined;
+    let saveFailure: PlayState["saveFailure"];
     try {
       const sync = kind === "user" || kind === "checkpoint";
       const { data, ...step } = this.game.save({ sync });
       const writing = writeSave(this.cartridgeId, kind, data);
-      // A cartridge that asks for a save while being saved has just had it.
-      if (sync) this.onSynced({ ...step, effects: step.effects.filter(({ type }) => type !== "checkpoint") });
+      if (sync || step.effects.length > 0) this.onSynced(step);
       point = { save: await writing, view: step.view };
-    } catch {
-      point = undefined;
+    } catch (error) {
+      saveFailure = error instanceof SaveError ? "cartridge" : "storage";
+      if (error instanceof SaveError && error.problem)
+        this.onSynced({ view: this.game.view, effects: [{ type: "problem", problem: error.problem }] });
     }
-    if (!this.stopped) usePlay.setState({ saveFailing: !point });
+    if (!this.stopped) usePlay.setState({ saveFailure });
     return point;
   }
 }

@@ -6,7 +6,6 @@ export const FRESH_PLAY: PlayState = {
   phase: "reading",
   practice: false,
   unsaved: false,
-  saveFailing: false,
   closing: false,
   canReplay: false,
   list: "locations",

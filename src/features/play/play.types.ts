@@ -20,8 +20,8 @@ export interface PlayState {
   practice: boolean;
   /** There is progress that only a recovery save holds. */
   unsaved: boolean;
-  /** The latest write failed. */
-  saveFailing: boolean;
+  /** Why the latest save failed, if it did. */
+  saveFailure?: "storage" | "cartridge";
   /** A script error that awaits the player's choice, with the save to go back to. */
   trouble?: { problem: ScriptProblem; lastSave?: SaveFile };
   /** The cartridge saved and asked to be closed. */

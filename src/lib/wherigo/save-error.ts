@@ -1,3 +1,5 @@
+import type { ScriptProblem } from "./game.types";
+
 export type SaveErrorKind = "damaged" | "other-cartridge" | "newer-version" | "unsavable";
 
 const messages: Record<SaveErrorKind, string> = {
@@ -11,6 +13,8 @@ export class SaveError extends Error {
   constructor(
     readonly kind: SaveErrorKind,
     cause?: unknown,
+    /** Set when the cartridge's own saving code had to be stopped, which ends the game. */
+    readonly problem?: ScriptProblem,
   ) {
     super(messages[kind], { cause });
     this.name = "SaveError";

@@ -116,7 +116,12 @@ export class Session implements Game {
   save({ sync }: { sync: boolean }) {
     const { world } = this;
     const step = this.step("bookkeeping", () => sync && this.fireBehindPrompt("OnSync"));
-    if (this.stopped) throw new SaveError("unsavable", step.effects[0]);
+    if (this.stopped)
+      throw new SaveError(
+        "unsavable",
+        undefined,
+        step.effects.find((effect) => effect.type === "problem")?.problem,
+      );
     // A request to save, made while saving, is served already.
     const effects = step.effects.filter(({ type }) => type !== "checkpoint");
     const roots: LuaValue[] = [];

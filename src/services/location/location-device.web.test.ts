@@ -35,9 +35,10 @@ it("watches on through a passing error, and reads accuracy 0 as not known", () =
   const stop = locationDevice.watchFixes(onFix, onFailure);
   const [report, fail] = geolocation.watchPosition.mock.calls[0];
   fail({ code: 2 });
+  jest.spyOn(Date, "now").mockReturnValueOnce(9000);
   report({ coords: { latitude: 1, longitude: 2, accuracy: 0, altitude: 90 }, timestamp: 5 });
   expect(onFailure).not.toHaveBeenCalled();
-  expect(onFix).toHaveBeenCalledWith({ lat: 1, lon: 2, accuracyM: undefined, altitudeM: 90, at: 5 });
+  expect(onFix).toHaveBeenCalledWith({ lat: 1, lon: 2, accuracyM: undefined, altitudeM: 90, at: 9000 });
   fail({ code: 1 });
   expect(onFailure).toHaveBeenCalled();
   stop();

@@ -1,0 +1,111 @@
+/** A play session on the real engine, with the device's parts (GPS, files, sound, clock) in the test's hands. */
+import { AppState } from "react-native";
+import { useLibrary } from "@/src/features/cartridges/cartridges.store";
+import { useNotices } from "@/src/features/notices/notices.store";
+import { listSaves } from "@/src/features/saves/saves.storage";
+import { destinationOf } from "@/src/lib/geo/sphere";
+import { inlineProgram } from "@/src/lib/wherigo/testing/inline";
+import { memoryFiles } from "@/src/services/files/testing/memory-files";
+import { loadRecords } from "@/src/services/storage/records";
+import { openObject } from "../play.hooks";
+import { leaveGame } from "../play.leaving";
+import { usePlayPrefs } from "../play.prefs";
+import { PlaySession } from "../play.session";
+import { usePlay } from "../play.store";
+
+export const mockDevice = {
+  status: "granted",
+  source: "",
+  onFix: undefined,
+  onAccess: () => {},
+  onAppState: (_state) => {},
+  sounds: [],
+};
+const mockProgram = () => inlineProgram(mockDevice.source);
+
+jest.mock("@/src/services/files/files", () => require("@/src/services/files/testing/memory-files"));
+jest.mock("@/src/features/cartridges/cartridge-files", () => ({
+  ...jest.requireActual("@/src/features/cartridges/cartridge-files"),
+  loadProgram: async () => mockProgram(),
+  loadMedia: async (_, id) => (id === 1 ? { kind: "sound", uri: "bell" } : undefined),
+}));
+jest.mock("@/src/services/sound/sound", () => ({
+  playSound(uri) {
+    const sound = { uri, stopped: false };
+    mockDevice.sounds.push(sound);
+    return () => (sound.stopped = true);
+  },
+}));
+jest.mock("@/src/services/location/location-device", () => ({
+  locationDevice: {
+    readStatus: async () => mockDevice.status,
+    askForAccess: async () => mockDevice.status,
+    watchAccess: (listener) => ((mockDevice.onAccess = listener), () => {}),
+    watchFixes: (listener) => ((mockDevice.onFix = listener), () => (mockDevice.onFix = undefined)),
+  },
+}));
+
+export let session;
+export const state = usePlay.getState;
+export const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+export const savedKinds = async () => (await listSaves("c")).map(({ kind }) => kind);
+export const inventory = () => state().view.inventory.map(({ name }) => name);
+export const question = () => useNotices.getState().questions[0];
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await loadRecords();
+  memoryFiles.reset();
+  Object.assign(mockDevice, { status: "granted", sounds: [] });
+  usePlayPrefs.setState(usePlayPrefs.getInitialState());
+  useNotices.setState({ questions: [] });
+  useLibrary.setState({ cartridges: [{ id: "c", status: "new" }] });
+  jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
+    mockDevice.onAppState = listener;
+    return { remove() {} };
+  });
+});
+
+afterEach(async () => {
+  session?.close();
+  await pass(0);
+});
+
+export async function walk(metresNorth, fix = {}) {
+  const place = destinationOf({ lat: 61.4975, lon: 23.76 }, { distanceM: metresNorth, bearing: 0 });
+  mockDevice.onFix?.({ ...place, accuracyM: 4, at: Date.now(), ...fix });
+  await pass(50);
+}
+
+export async function open(source, opening = "latest", { fix = {}, sample = false } = {}) {
+  mockDevice.source = source;
+  session = new PlaySession("c", sample);
+  session.begin(opening);
+  await pass(0);
+  await walk(0, fix);
+}
+
+/** The app dies: nothing more is written. */
+export function kill() {
+  session.runner.stop();
+  session.close();
+}
+
+export async function tap(name) {
+  openObject(session, state().view.inventory.find((item) => item.name === name).id);
+  await pass(0);
+}
+
+/** Presses Back, and then the given button of the question, if there is one. */
+export async function leave(label) {
+  const leaving = leaveGame(session);
+  await pass(0);
+  const asked = question();
+  asked?.settle(asked.choices.findIndex((choice) => choice.label === label));
+  await pass(0);
+  const refusal = question();
+  refusal?.settle();
+  const left = await leaving;
+  if (left) session.close();
+  return { left, asked, refusal };
+}
