@@ -5,7 +5,7 @@ const layers = ["app", "src/components", "src/features", "src/services", "src/li
 const tests = ["**/*.test.*", "**/testing/**", "test/**"];
 
 const onlyLuaImportsFengari = {
-  group: ["fengari", "fengari/*"],
+  regex: "^fengari(/|$)",
   message: "Only src/lib/lua/vm/fengari.ts loads fengari: it patches the modules in the right order.",
 };
 const libIsPlain = {

@@ -6,6 +6,7 @@
  */
 export type LuaErrorKind = "script" | "timeout" | "limit" | "chunk" | "snapshot" | "fault";
 
+/** The message of a script error is the script's own text, and so a `ByteString`. */
 export class LuaError extends Error {
   constructor(
     message: string,

@@ -23,7 +23,7 @@ export interface LuaCoroutine {
 /** `undefined` is nil. */
 export type LuaValue = undefined | boolean | number | ByteString | LuaTable | LuaFunction | LuaCoroutine;
 
-/** It may call back into Lua, and may throw a `LuaError`, which the script can catch. */
+/** It may call back into Lua, and may throw a `LuaError`, which the script can catch. No result is one nil. */
 export type HostFunction = (...args: LuaValue[]) => LuaValue | LuaValue[] | void;
 
 /** Plain JSON. */
@@ -64,6 +64,6 @@ export interface LuaState {
   toNumber(value: LuaValue): number | undefined;
   /** The globals, the built-ins and all that `roots` reach. Only between calls. */
   snapshot(roots: readonly LuaValue[]): HeapSnapshot;
-  /** Loads a snapshot into a sealed state that has run nothing, and returns its roots. */
+  /** Loads a snapshot into a sealed state that has run nothing, and returns its roots. If it throws, discard the state. */
   restore(snapshot: HeapSnapshot): LuaValue[];
 }

@@ -48,6 +48,10 @@ function assert(...values: LuaValue[]) {
 
 export function openBaseLibrary(runtime: Runtime) {
   const { globals } = runtime;
+  // The environment of level 0, which loaded code gets. It is in a built-in table so that snapshots keep it.
+  const levelZero = runtime.builtinTable("level 0");
+  levelZero.set("environment", globals);
+  const defaultEnvironment = () => tableArgument(levelZero.get("environment"), 1);
 
   /** Only script errors are caught: the guard's stops and faults pass. */
   function pcall(...call: LuaValue[]): LuaValue[] {
@@ -130,10 +134,14 @@ export function openBaseLibrary(runtime: Runtime) {
     },
     getfenv(target) {
       const closure = environmentOwner(target);
-      return closure ? closure.upvals[closure.p.environmentIndex]!.value : globals;
+      return closure ? closure.upvals[closure.p.environmentIndex]!.value : defaultEnvironment();
     },
     setfenv(target, environment) {
       const table = tableArgument(environment, 2);
+      if (target === 0) {
+        levelZero.set("environment", table);
+        return NO_RESULTS;
+      }
       const closure = environmentOwner(target);
       if (!closure) throw new LuaError("'setfenv' cannot change environment of given object");
       // A new cell, so that the functions which it made earlier keep their globals.
@@ -144,7 +152,7 @@ export function openBaseLibrary(runtime: Runtime) {
       const code = stringArgument(codeValue, 1);
       checkDeadline();
       try {
-        return topLevelOf(loadProgram(code, stringArgument(name ?? code, 2)), globals);
+        return topLevelOf(loadProgram(code, stringArgument(name ?? code, 2)), defaultEnvironment());
       } catch (error) {
         if (error instanceof LuaError && error.kind === "chunk") return [undefined, error.message];
         throw error;

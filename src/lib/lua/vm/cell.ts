@@ -26,7 +26,8 @@ function assign(this: Cell, value: LuaValue) {
 /**
  * A register, upvalue, constant or table field. It stands in for fengari's `TValue`, whose method names
  * it has, but holds a plain `LuaValue` with no tag. So there is one number type, as in Lua 5.1, and a
- * value crosses between Lua and TypeScript as it is.
+ * value crosses between Lua and TypeScript as it is. scripts/babel-plugin-fengari.js inlines
+ * the hottest methods.
  */
 export class Cell {
   constructor(public value: LuaValue) {}

@@ -16,7 +16,13 @@ const MODULES = [
 ];
 /** Other modules copy their members on load. */
 const EARLY_MODULES = ["llimits", "lstring"];
-const ONLY_FOR_SPEED = ["lobject.setobjs2s", "lobject.setobj2s", "ltable.invalidateTMcache"];
+/** These only save time, or the Babel plugin inlines them. */
+const ONLY_FOR_SPEED = [
+  "lobject.setobjs2s",
+  "lobject.setobj2s",
+  "ltable.invalidateTMcache",
+  "ldo.adjust_top",
+];
 
 const load = (name) => require(`fengari/src/${name}.js`);
 const loadAll = () => Object.fromEntries(MODULES.map((name) => [name, load(name)]));
