@@ -19,6 +19,21 @@ const HYSTERESIS = 0.06;
 const thinned = (levels: Float32Array) =>
   Float32Array.from({ length: Math.ceil(levels.length / THINNING) }, (_, index) => levels[index * THINNING]!);
 
+/** Taken beside the tones only, since the silence that pads a recording says nothing of the noise in it. */
+function quietBesideTones(levels: Float32Array, middle: number): number {
+  const reach = FADE_BLOCK / THINNING;
+  const beside: number[] = [];
+  let lastTone = -Infinity;
+  let nextTone = 0;
+  levels.forEach((level, index) => {
+    while (nextTone < index || levels[nextTone]! <= middle) nextTone++;
+    if (level > middle) lastTone = index;
+    else if (index - lastTone <= reach || (nextTone < levels.length && nextTone - index <= reach))
+      beside.push(level);
+  });
+  return beside.length > 0 ? quantile(beside, 0.5) : middle;
+}
+
 /** The medians of the two level clusters, approached from above, since tones may fill very little of the time. */
 function levelClusters(levels: Float32Array): { quiet: number; loud: number; loudCount: number } {
   const sorted = levels.slice().sort();
@@ -33,7 +48,7 @@ function levelClusters(levels: Float32Array): { quiet: number; loud: number; lou
     quiet = sorted[split >> 1]!;
     loud = sorted[(split + count) >> 1]!;
   }
-  return { quiet, loud, loudCount: count - split };
+  return { quiet: quietBesideTones(levels, (quiet + loud) / 2), loud, loudCount: count - split };
 }
 
 /** Scales levels so that a pause is 0 and a tone is 1 even as it fades. Null if there are no two such levels. */

@@ -58,7 +58,17 @@ test("follows a new sender after a long pause", () => {
   expect(decode(joined(first, morseClip("SECOND", { wpm: 24, pitchHz: 900 })))).toBe("FIRST PART SECOND");
 });
 
+test("follows a change of speed at a pause", () => {
+  const slow = morseClip("SLOW PART", { wpm: 10, tailS: 2 });
+  expect(decode(joined(slow, morseClip("QUICK PART", { wpm: 22 })))).toBe("SLOW PART QUICK PART");
+});
+
 describe("is not upset by", () => {
+  test("silence that pads a noisy recording", () => {
+    const padding = new Float32Array(60_000);
+    expect(decode(joined(padding, morseClip(MESSAGE, { snrDb: 0, leadS: 3 }), padding))).toBe(MESSAGE);
+  });
+
   test("clicks far louder than the tone", () => {
     const random = seededRandom(3);
     for (const text of [MESSAGE, "HISS"]) {

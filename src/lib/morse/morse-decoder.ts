@@ -2,7 +2,7 @@ import { Passage } from "./passage";
 import { createResampler } from "./resampler";
 import { gapUnits, LONG_FROM_UNITS } from "./timing";
 import { STEPS_PER_SECOND } from "./tone-meter";
-import { transcribe, type Letter, type Rhythm, type Transcript } from "./transcript";
+import { transcribe, type Letter, type Rhythm } from "./transcript";
 
 /** The end of a full passage is read again with the next, so no letter is settled without what follows it. */
 const OVERLAP_STEPS = 8 * STEPS_PER_SECOND;
@@ -33,35 +33,27 @@ export class MorseDecoder {
 
   /** The text so far, without a letter that may still be going on. */
   textSoFar(): string {
+    const { steps } = this.passage;
     return this.textWith(
-      (letter, { timing }) => gapUnits(this.passage.steps - letter.end, timing) >= LONG_FROM_UNITS,
+      this.letters().filter(({ end, rhythm }) => gapUnits(steps - end, rhythm.timing) >= LONG_FROM_UNITS),
     );
   }
 
   /** The whole text, once the sound has ended. */
   finalText(): string {
-    return this.textWith(() => true);
+    return this.textWith(this.letters());
   }
 
-  private transcript(): Transcript | null {
+  private letters(): Letter[] {
     const levels = this.passage.toneLevels();
-    return levels && transcribe(levels, this.rhythm);
+    return levels ? transcribe(levels, this.rhythm) : [];
   }
 
-  private textWith(isComplete: (letter: Letter, rhythm: Rhythm) => boolean): string {
-    const transcript = this.transcript();
-    if (!transcript) return this.settledText;
-    const { letters, rhythm } = transcript;
-    return this.extendedText(
-      letters.filter((letter) => isComplete(letter, rhythm)),
-      rhythm,
-    );
-  }
-
-  private extendedText(letters: Letter[], { timing, wordGapUnits = UNKNOWN_WORD_GAP_UNITS }: Rhythm): string {
+  private textWith(letters: Letter[]): string {
     let text = this.settledText;
     let lastEnd = this.settledEnd;
-    for (const { character, start, end } of letters) {
+    for (const { character, start, end, rhythm } of letters) {
+      const { timing, wordGapUnits = UNKNOWN_WORD_GAP_UNITS } = rhythm;
       if (text !== "" && gapUnits(start - lastEnd, timing) >= wordGapUnits) text += " ";
       text += character;
       lastEnd = end;
@@ -70,22 +62,19 @@ export class MorseDecoder {
   }
 
   private settle(): void {
-    const transcript = this.transcript();
-    let cut = this.passage.steps - OVERLAP_STEPS;
-    if (transcript) {
-      const { letters, rhythm } = transcript;
-      const settled = letters.filter((letter) => letter.start < cut);
-      const last = settled.at(-1);
-      if (last) {
-        this.settledText = this.extendedText(settled, rhythm);
-        this.settledEnd = last.end;
-        this.rhythm = rhythm;
-      }
-      // The cut falls in a gap, clear of the tones on both sides.
-      const margin = Math.round(rhythm.timing.unit);
-      const nextStart = letters[settled.length]?.start ?? Infinity;
-      cut = Math.max(Math.min(cut, nextStart - margin), (last?.end ?? 0) + margin);
-      cut = Math.min(cut, this.passage.steps);
+    const { steps } = this.passage;
+    const letters = this.letters();
+    const settled = letters.filter(({ start }) => start < steps - OVERLAP_STEPS);
+    const [last, next] = [settled.at(-1), letters[settled.length]];
+
+    // The cut falls in a gap, a dot's length clear of the tones on both sides.
+    let cut = steps - OVERLAP_STEPS;
+    if (next) cut = Math.min(cut, Math.round(next.start - next.rhythm.timing.unit));
+    if (last) {
+      cut = Math.min(steps, Math.max(cut, Math.round(last.end + last.rhythm.timing.unit)));
+      this.settledText = this.textWith(settled);
+      this.settledEnd = last.end;
+      this.rhythm = last.rhythm;
     }
     this.passage = this.passage.from(cut);
     this.settledEnd -= cut;

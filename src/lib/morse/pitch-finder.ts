@@ -7,6 +7,8 @@ const BIN_HZ = WORKING_RATE / FRAME;
 const LOWEST_BIN = Math.floor(200 / BIN_HZ);
 const HIGHEST_BIN = Math.ceil(3800 / BIN_HZ);
 const NEIGHBOUR_BINS = 10;
+/** A voice wanders and makes broad peaks, so sharpness counts beside strength, up to that of any pure tone. */
+const SHARP_ENOUGH = 30;
 
 /** Two real frames share one complex transform, so the finder takes this many samples at a time. */
 export const PITCH_BLOCK = 2 * FRAME;
@@ -82,12 +84,17 @@ export class PitchFinder {
     const swings = this.powerSums.map((power, bin) => power / frames - (this.levelSums[bin]! / frames) ** 2);
     const beyondChance = 1.5 + 12 / Math.sqrt(frames) + 200 / frames ** 2;
     let best: number | null = null;
+    let bestScore = 0;
     for (let bin = LOWEST_BIN; bin <= HIGHEST_BIN; bin++) {
       const swing = swings[bin]!;
       if (!(swing > swings[bin - 1]! && swing >= swings[bin + 1]!)) continue;
-      if (best !== null && swing <= swings[best]!) continue;
+      if (swing * SHARP_ENOUGH ** 2 <= bestScore) continue;
       const neighbours = swings.subarray(Math.max(1, bin - NEIGHBOUR_BINS), bin + NEIGHBOUR_BINS + 1);
-      if (swing > beyondChance * quantile(neighbours, 0.5)) best = bin;
+      const sharpness = swing / Math.max(0, quantile(neighbours, 0.5));
+      const score = swing * Math.min(sharpness, SHARP_ENOUGH) ** 2;
+      if (sharpness <= beyondChance || score <= bestScore) continue;
+      best = bin;
+      bestScore = score;
     }
     if (best === null) return null;
 

@@ -8,12 +8,14 @@ import { ToolPage } from "@/src/components/tools/tool-page";
 import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
 import { ProgressBar } from "@/src/components/ui/progress-bar";
+import { Row } from "@/src/components/ui/row";
 import { DURATION_S, useGpsAverage, type AverageRun } from "@/src/features/gps-average/gps-average.hooks";
 import { WORST_ACCURACY_M } from "@/src/lib/geo/average";
 import { formatDmm } from "@/src/lib/geo/format";
 import { useLocationAccess } from "@/src/services/location/location-access";
+import { space } from "@/src/theme/tokens";
 
-const DURATION_RULE = `From ${DURATION_S.shortest} to ${DURATION_S.longest} seconds`;
+const DURATION_RANGE = `${DURATION_S.shortest} to ${DURATION_S.longest} seconds`;
 
 const whyNoAverage = ({ totalCount }: AverageRun) =>
   totalCount === 0
@@ -36,8 +38,8 @@ export function GpsAverageView() {
         label="Duration in seconds"
         value={tool.inputs.duration}
         readOnly={!!progress}
-        hint={DURATION_RULE}
-        error={isOutOfRange ? `${DURATION_RULE}, please` : undefined}
+        hint={DURATION_RANGE}
+        error={isOutOfRange ? `The duration must be ${DURATION_RANGE}` : undefined}
         onChangeText={(duration) => tool.set({ duration })}
       />
       <Button
@@ -59,22 +61,23 @@ export function GpsAverageView() {
         error={endedRun && !endedRun.average ? whyNoAverage(endedRun) : undefined}
       >
         {run?.average && (
-          <>
-            <CoordinateResult coordinate={run.average.coordinate} name="Averaged position">
-              <ResultRow
-                label="Estimated precision"
-                value={
-                  run.average.precisionM === null
-                    ? "Unknown: the device gave no accuracy"
-                    : `± ${run.average.precisionM.toFixed(1)} m`
-                }
-              />
-            </CoordinateResult>
-            <AppText variant="detail" tone="muted" tabular>
-              Kept {run.average.keptCount}/{run.totalCount} samples
-              {run.endedAt !== undefined && `, measured ${format(run.endedAt, "d MMM, HH:mm")}`}
-            </AppText>
-          </>
+          <CoordinateResult coordinate={run.average.coordinate} name="Averaged position">
+            <ResultRow
+              label="Estimated precision"
+              value={
+                run.average.precisionM === null
+                  ? "Unknown: the device gave no accuracy"
+                  : `± ${run.average.precisionM.toFixed(1)} m`
+              }
+            />
+            <Row
+              title={`Kept ${run.average.keptCount}/${run.totalCount} samples`}
+              detail={
+                run.endedAt === undefined ? undefined : `Measured ${format(run.endedAt, "d MMM, HH:mm")}`
+              }
+              style={{ paddingHorizontal: space.md }}
+            />
+          </CoordinateResult>
         )}
       </ResultArea>
     </ToolPage>

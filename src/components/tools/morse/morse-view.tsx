@@ -36,7 +36,7 @@ export function MorseView() {
   return (
     <ToolPage
       tool={{ ...tool, isBlank, clear }}
-      example="Each letter is a group of dots and dashes: -.- .-.- - -.- ---. is KÄTKÖ. With sound, the decoder finds the pitch and the speed by itself."
+      example="Each letter is a group of dots and dashes: dash dot dash is K, and dot dash dot dash is Ä. With sound, the decoder finds the pitch and the speed by itself."
     >
       <SegmentedTabs
         label="Source of the Morse"
