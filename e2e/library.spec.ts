@@ -110,3 +110,32 @@ test("a full storage refuses the import and says so", async ({ page }) => {
   await button(page, "OK").click();
   await expect(cards(page)).toHaveCount(0);
 });
+
+test("a stored library shows each status, the code, and what to do about a lost file", async ({ page }) => {
+  const record = (id: string, status: string, completionCode?: string) => ({
+    id,
+    revision: "1",
+    name: `Näsijärven kätkö ${id}`,
+    author: "",
+    importedAt: 0,
+    isSample: false,
+    status,
+    completionCode,
+  });
+  const cartridges = [
+    record("a", "completed", "ABCDEFGH2345KLM"),
+    record("b", "new"),
+    record("c", "in-progress"),
+  ];
+  const stored = JSON.stringify({ version: 1, state: { cartridges } });
+  await page.evaluate((text) => localStorage.setItem("store/cartridges", text), stored);
+  await page.reload();
+  await expect(cards(page)).toHaveText([/In progress/, /New/, /Completed/]);
+  await expectAccessible(page);
+
+  await cards(page).last().click();
+  await expect(page.getByText("ABCDEFGH2345KLM")).toBeVisible();
+  await expect(button(page, "Copy completion code")).toBeVisible();
+  await expect(page.getByText("Import it again and choose Replace.")).toBeVisible();
+  await expectAccessible(page);
+});

@@ -33,11 +33,10 @@ export function CompletionCard({ code, isSample }: { code: string; isSample: boo
 const useStyles = stylesFor((colors) => ({
   card: {
     paddingTop: space.xs,
-    paddingRight: space.xs,
     backgroundColor: wash(colors.success),
     borderColor: wash(colors.success, 0.3),
   },
-  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm, marginRight: -space.md },
   words: { flex: 1 },
   code: { fontFamily: MONOSPACE, letterSpacing: 1, marginBottom: space.sm },
 }));

@@ -1,4 +1,4 @@
-export interface Beep {
+interface Beep {
   /** 0 is a pause. */
   hertz: number;
   ms: number;
