@@ -111,7 +111,13 @@ const useStyles = stylesFor((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 100, textAlignVertical: "top", ...font(16, 22) },
+  multiline: {
+    minHeight: 100,
+    textAlignVertical: "top",
+    ...font(16, 22),
+    // A phone's field grows with its text by itself.
+    ...(Platform.OS === "web" && { fieldSizing: "content" }),
+  },
   note: { flexDirection: "row", gap: space.xs, alignItems: "flex-start" },
   noteText: { flex: 1 },
 }));
