@@ -29,6 +29,20 @@ const tools = [
     picture: () => require("@/src/components/tools/projection/projection-thumbnail").ProjectionThumbnail,
     screen: () => require("@/app/tools/projection").default,
   },
+  {
+    id: "caesar",
+    title: "ROT13 / Caesar",
+    summary: "Turn the wheel, or let it find the shift",
+    picture: () => require("@/src/components/tools/caesar/caesar-picture").CaesarPicture,
+    screen: () => require("@/app/tools/caesar").default,
+  },
+  {
+    id: "gade",
+    title: "Gade cipher",
+    summary: "From an answer to the final’s coordinates",
+    picture: () => require("@/src/components/tools/gade/gade-picture").GadePicture,
+    screen: () => require("@/app/tools/gade").default,
+  },
 
   // Coordinates
   {

@@ -1,4 +1,4 @@
-import { runsOf, type CaesarRules } from "./caesar";
+import { runsOf, wrap, type CaesarRules } from "./caesar";
 import { PAIR_COSTS } from "./letter-pairs.generated";
 import { countPairs, SYMBOL_COUNT, symbolsOf } from "./letter-symbols";
 
@@ -72,4 +72,19 @@ function verdictOn(best: Reading, lead: number, letters: number): Guess["verdict
   if (letters >= MIN_LETTERS && lead >= CLEAR_LEAD && best.likeness >= READABLE)
     return best.shift === 0 ? "plain" : "shifted";
   return letters < AMPLE_LETTERS ? "too-short" : "unreadable";
+}
+
+/** A guess by the wheel's own shifts, which count backward when it decodes. */
+export interface Bars {
+  likeness: number[];
+  /** Absent unless the guess is sure. */
+  likeliest?: number;
+}
+
+export function barsOf({ verdict, best, readings }: Guess, decoding: boolean): Bars {
+  const mirrored = (shift: number) => wrap(decoding ? -shift : shift, readings.length);
+  return {
+    likeness: readings.map((_, shift) => readings[mirrored(shift)]?.likeness ?? 0),
+    likeliest: verdict === "shifted" ? mirrored(best.shift) : undefined,
+  };
 }

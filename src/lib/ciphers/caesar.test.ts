@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { previewer, ringPlaceAt, shiftText, stepShift } from "./caesar";
+import { previewer, readTurn, ringPlaceAt, shiftText, stepShift } from "./caesar";
 
 const latin = { alphabet: 26, keepBrackets: true };
 const finnish = { alphabet: 29, keepBrackets: true };
@@ -50,4 +50,15 @@ test("only the letters that move have a place on the ring", () => {
     [-1, 0, 1, 2, 3, 4, 5, 6, 7].map((offset) => ringPlaceAt("Bä [c]z", offset, rules) ?? "-");
   expect(places(latin).join(" ")).toBe("- 1 - - - - - 25 -");
   expect(places({ alphabet: 29, keepBrackets: false }).join(" ")).toBe("- 1 27 - - 2 - 25 -");
+});
+
+test.each([
+  ["3", { shift: 3, decoding: false }],
+  [" −7", { shift: 7, decoding: true }],
+  ["27", { shift: 1, decoding: false }],
+  ["26", undefined],
+  ["1,5", undefined],
+  ["x", undefined],
+])("a link's shift %j", (text, turn) => {
+  expect(readTurn(text, 26)).toEqual(turn);
 });

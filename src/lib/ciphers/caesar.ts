@@ -1,3 +1,4 @@
+import { parseNumber } from "@/src/lib/geo/parse-number";
 import { FINNISH_ALPHABET } from "./letter-values";
 
 /** A–Z, or A–Z with Å, Ä and Ö. */
@@ -80,4 +81,21 @@ export function ringPlaceAt(text: string, offset: number, { alphabet, keepBracke
     return moves ? SMALL_ALPHABET.indexOf(run.charAt(within).toLowerCase()) : undefined;
   }
   return undefined;
+}
+
+/** The wheel's setting: how far, and which way. */
+export interface Turn {
+  /** From 1 to one short of the alphabet. */
+  shift: number;
+  decoding: boolean;
+}
+
+export const forwardShift = ({ shift, decoding }: Turn) => (decoding ? -shift : shift);
+
+/** Reads a forward shift as a link gives it; a negative one decodes. One that moves nothing is no turn. */
+export function readTurn(text: string, alphabet: AlphabetSize): Turn | undefined {
+  const reading = parseNumber(text);
+  if (reading.status !== "ok" || !Number.isSafeInteger(reading.value)) return undefined;
+  const shift = Math.abs(reading.value) % alphabet;
+  return shift === 0 ? undefined : { shift, decoding: reading.value < 0 };
 }

@@ -1,0 +1,1 @@
+export { CaesarView as default } from "@/src/components/tools/caesar/caesar-view";

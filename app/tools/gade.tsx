@@ -1,0 +1,1 @@
+export { GadeView as default } from "@/src/components/tools/gade/gade-view";

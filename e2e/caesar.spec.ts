@@ -1,0 +1,112 @@
+import type { Page } from "@playwright/test";
+import { doubleTextSize } from "./support/large-text";
+import { transformsAfter } from "./support/motion";
+import { expect, expectAccessible, test } from "./support/test";
+import { holdWheel } from "./support/wheel";
+
+const HINT = "[Hint] Bukly aol ipn yvjr";
+const PLAIN = "[Hint] Under the big rock";
+
+const open = (page: Page, query: Record<string, string>) =>
+  page.goto(`/tools/caesar?${new URLSearchParams(query)}`);
+const wheelOf = (page: Page) => page.getByRole("slider", { name: "Shift wheel" });
+const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
+const textOf = (page: Page) => page.getByRole("textbox", { name: "Text" });
+
+test.use({ permissions: ["clipboard-read", "clipboard-write"] });
+
+test("a pasted hint with an unknown shift is read at once, and one tap turns the wheel there", async ({
+  page,
+}) => {
+  await page.goto("/tools");
+  await button(page, /ROT13 \/ Caesar/).click();
+  await expect(wheelOf(page)).toHaveAttribute("aria-valuenow", "13");
+  await page.evaluate((hint) => navigator.clipboard.writeText(hint), HINT);
+  await button(page, "Paste").click();
+
+  await expect(page.getByTestId("best-guess")).toHaveText(PLAIN);
+  for (const part of [
+    textOf(page),
+    page.getByTestId("result"),
+    wheelOf(page),
+    page.getByTestId("best-guess"),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
+  await button(page, /Turn there/).click();
+  await expect(wheelOf(page)).toHaveAttribute("aria-valuetext", "Decoding by 7 on 26 letters: H becomes A");
+  await expect(page.getByTestId("shifted-text")).toHaveText(PLAIN);
+
+  await page.getByTestId("shifted-text").tap({ position: { x: 72, y: 12 } });
+  await expect(wheelOf(page)).toHaveAttribute("aria-valuetext", /B becomes U/);
+  await expect(page.getByTestId("spoke")).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, "Copy shift 8").click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("[Hint] Tmcdq sgd ahf qnbj");
+  await button(page, "Swap text and result").click();
+  await expect(textOf(page)).toHaveValue(PLAIN);
+  await expect(page.getByTestId("shifted-text")).toHaveText(HINT);
+  await expect(page.getByTestId("best-guess")).toContainText("already plain English");
+});
+
+test("the ring and its pointer turn shift by shift, past zero, and the result follows", async ({ page }) => {
+  await open(page, { text: "Abc, kätkö 12", shift: "3" });
+  const result = page.getByTestId("shifted-text");
+  await expect(result).toHaveText("Def, näwnö 12");
+
+  const ring = await holdWheel(page, 80, 20);
+  await ring.turnBy(2);
+  await expect(result).toHaveText("Fgh, päypö 12");
+  await ring.turnBy(-6);
+  await expect(result).toHaveText("Zab, jäsjö 12");
+  await page.mouse.up();
+
+  const pointer = await holdWheel(page, 135, 25);
+  await pointer.turnBy(-5);
+  await page.mouse.up();
+  await expect(button(page, /^Shift 20 .*on the wheel/)).toBeVisible();
+
+  await button(page, "Add Å Ä Ö").click();
+  await expect(result).toHaveText("Uvw, bskbt 12");
+  await page.reload();
+  await expect(result).toHaveText("Uvw, bskbt 12");
+  await button(page, /^ROT13$/).click();
+  await expect(result).toHaveText("Nop, xägxö 12");
+});
+
+test("the keyboard alone does it all, and a coordinate in the result opens the panel", async ({ page }) => {
+  await open(page, { shift: "-12" });
+  await textOf(page).focus();
+  await page.keyboard.insertText("A 61° 29.850 R 023° 45.600 xvi");
+  await page.keyboard.press("ArrowLeft");
+  await expect(wheelOf(page)).toHaveAttribute("aria-valuetext", /V becomes J/);
+  await expect(async () => {
+    await page.keyboard.press("Tab");
+    await expect(wheelOf(page)).toBeFocused({ timeout: 50 });
+  }).toPass({ intervals: [0] });
+  await expect(button(page, "Open in Maps")).toBeHidden();
+  await page.keyboard.press("ArrowRight");
+  await expect(page.getByText("61.497500, 23.760000")).toBeVisible();
+  await page.keyboard.press("End");
+  await page.keyboard.press("Tab");
+  await page.keyboard.press("Tab");
+  await page.keyboard.press("Enter");
+  await expect(wheelOf(page)).toHaveAttribute("aria-valuenow", "1");
+});
+
+test("under reduced motion the ring jumps, and large text on a small screen loses nothing", async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await doubleTextSize(page);
+  await open(page, { text: "xvi", shift: "52" });
+  await expect(page.getByText("The link’s shift is not 1–25")).toBeVisible();
+  await expect(page.getByText(/Too short to tell/)).toBeVisible();
+
+  const ring = page.getByTestId("inner-ring");
+  const angles = await transformsAfter(ring, () => button(page, "Shift up").click());
+  expect(angles).toHaveLength(1);
+  const box = await page.getByTestId("shifted-text").boundingBox();
+  expect(box.x + box.width).toBeLessThan(320);
+});

@@ -1,0 +1,76 @@
+import type { Page } from "@playwright/test";
+import { doubleTextSize } from "./support/large-text";
+import { transformsAfter } from "./support/motion";
+import { expect, expectAccessible, test } from "./support/test";
+
+const FORMULA = "N ja° fd.kie E efg° hi.jee";
+
+const open = (page: Page, answer: string, formula: string) =>
+  page.goto(`/tools/gade?${new URLSearchParams({ answer, formula })}`);
+const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
+const answerOf = (page: Page) => page.getByRole("textbox", { name: "Answer" });
+
+test.use({ permissions: ["geolocation"], geolocation: { latitude: 61.4885, longitude: 23.76, accuracy: 5 } });
+
+test("a typed answer becomes the final, and a slot traces its digit back", async ({ page }) => {
+  await open(page, "", FORMULA);
+  const result = page.getByTestId("result");
+  await expect(button(page, "Slot J has no digit").first()).toBeVisible();
+  await expect(result).not.toContainText("°");
+
+  await answerOf(page).pressSequentially("977");
+  expect(
+    (await transformsAfter(page.getByTestId("tile A"), () => page.keyboard.type("1"))).length,
+  ).toBeGreaterThan(1);
+  await expect(page.getByText("4 digits", { exact: true })).toBeVisible();
+  await expect(result.getByText("N 61° 29.850 E 023° 45.600")).toBeInViewport();
+  await expect(result).toContainText(/1\.00 km from you.*Digit sum51.*Digital root6.*A=1 B=7 C=7 D=9 E=0/);
+  await expect(page.getByRole("img", { name: /The answer gives 4 of the row’s 11 digits/ })).toBeAttached();
+  await expect(button(page, "Slot A is 1, changed")).toBeVisible();
+
+  await button(page, "Slot D is 9").tap();
+  await expect(page.getByTestId("story")).toHaveText("D is 9, a digit of the answer.");
+  await expect(page.getByTestId("trace")).toHaveAttribute("d", /^(M[^M]+){2}$/);
+  await button(page, "Tile E is 0, filled in").tap();
+  await expect(button(page, /^Slot .*traced/)).toHaveCount(4);
+  await expect(page.getByTestId("trace")).toHaveAttribute("d", /^(M[^M]+){4}$/);
+  await expectAccessible(page);
+});
+
+test("by keyboard alone: letters past the row offer a repeat, and wrong digits get the blame", async ({
+  page,
+}) => {
+  await open(page, "144568", "N eg° kb.ysu E ghd° gt.upn");
+  const result = page.getByTestId("result");
+  await expect(result).toContainText("N, P, S, T, U and Y are past the end of the row");
+  await page.getByRole("textbox", { name: "Formula" }).focus();
+  await page.keyboard.press("Tab");
+  await page.keyboard.press("Enter");
+  await expect(result).toContainText("Minutes 94 come from K and B");
+  await expect(button(page, /^Slot .*to blame/)).toHaveCount(2);
+
+  await page.getByRole("textbox", { name: "Formula" }).focus();
+  await page.keyboard.press("Shift+Tab");
+  await page.keyboard.press("Enter");
+  await expect(page.getByTestId("story")).toHaveText("N repeats C, which is 4, a digit of the answer.");
+  await expect(button(page, "Tile N is 4, repeated, traced")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("under reduced motion tiles jump, and 30 digits fit a small screen with large text", async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await doubleTextSize(page);
+  await open(page, "9", FORMULA);
+  expect(await transformsAfter(page.getByTestId("tile A"), () => answerOf(page).fill("91"))).toHaveLength(1);
+
+  await answerOf(page).fill("221968010719871102199412344321");
+  await expect(page.getByTestId("result")).toContainText("The last 2 digits get no letter");
+  const edges = await button(page, /^(Tile|Slot) /).evaluateAll((all) =>
+    all.map((one) => one.getBoundingClientRect().right),
+  );
+  expect(edges).toHaveLength(29 + 15);
+  expect(Math.max(...edges)).toBeLessThanOrEqual(320);
+});

@@ -1,0 +1,98 @@
+import { useState } from "react";
+import { Text, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Button } from "@/src/components/ui/button";
+import { breakLines, offsetsNear } from "@/src/lib/ciphers/text-grid";
+import { stylesFor } from "@/src/theme/look";
+import { font, MONOSPACE } from "@/src/theme/tokens";
+
+const FOLDED_LINES = 3;
+const RULER = "0".repeat(100);
+
+export const CIPHER_FONT = { ...font(16, 24), fontFamily: MONOSPACE };
+
+interface ShiftedTextProps {
+  /** The composed text. Its result has the same length and spaces, so the lines hold still while the wheel turns. */
+  source: string;
+  result: string;
+  /** The offset of the letter whose spoke is lit. */
+  lit?: number;
+  /** Gets the offsets under a finger, nearest first. */
+  onTouch(offsets: number[]): void;
+}
+
+/** The result in fixed-width letters. One text and a little arithmetic find a touched letter; a view for each would be slow. */
+export function ShiftedText({ source, result, lit, onTouch }: ShiftedTextProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [cell, setCell] = useState({ width: 0, height: 0 });
+  const [unfolded, setUnfolded] = useState(false);
+  const columns = width > 0 && cell.width > 0 ? Math.max(1, Math.floor((width - 2) / cell.width)) : 24;
+  const lines = breakLines(source, columns);
+  // The button takes the room of two lines.
+  const folds = lines.length > FOLDED_LINES + 2;
+  const shown = unfolded || !folds ? lines : lines.slice(0, FOLDED_LINES);
+  const tap = Gesture.Tap()
+    .withTestId("result-letters")
+    .runOnJS(true)
+    .onStart(({ x, y }) => onTouch(offsetsNear(shown, y / cell.height, x / cell.width)));
+
+  const printed = shown.map(({ start, end }) => result.slice(start, end).replace(/[\t\r]/g, " ")).join("\n");
+  const row = lit === undefined ? -1 : shown.findIndex(({ start, end }) => lit >= start && lit < end);
+  const before = shown
+    .slice(0, Math.max(0, row))
+    .reduce((length, { start, end }) => length + end - start + 1, 0);
+  const at = before + (lit ?? 0) - (shown[row]?.start ?? 0);
+
+  return (
+    <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View collapsable={false}>
+          <Text testID="shifted-text" style={styles.text}>
+            {row < 0 ? printed : printed.slice(0, at)}
+            {row >= 0 && <Text style={styles.lit}>{printed.charAt(at)}</Text>}
+            {row >= 0 && printed.slice(at + 1)}
+          </Text>
+        </View>
+      </GestureDetector>
+      <Ruler onMeasure={setCell} />
+      {folds && (
+        <Button
+          kind="plain"
+          compact
+          icon={unfolded ? "chevron-up" : "chevron-down"}
+          label={unfolded ? "Show less" : "Show all"}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Measures one letter of the font as the system draws it, and then goes away. */
+function Ruler({ onMeasure }: { onMeasure(cell: { width: number; height: number }): void }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [measuredAt, setMeasuredAt] = useState<number>();
+  if (measuredAt === fontScale) return null;
+  return (
+    <View aria-hidden style={styles.ruler}>
+      <Text
+        style={styles.text}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.width === 0) return;
+          onMeasure({ width: layout.width / RULER.length, height: layout.height });
+          setMeasuredAt(fontScale);
+        }}
+      >
+        {RULER}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  text: { ...CIPHER_FONT, color: colors.text },
+  lit: { backgroundColor: colors.fill, color: colors.onFill, textDecorationLine: "underline" },
+  ruler: { position: "absolute", width: 5000, flexDirection: "row", opacity: 0, pointerEvents: "none" },
+}));

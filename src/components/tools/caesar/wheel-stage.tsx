@@ -1,0 +1,98 @@
+import { useState, type ComponentProps } from "react";
+import { Text, View } from "react-native";
+import { IconButton } from "@/src/components/ui/icon-button";
+import { Tappable } from "@/src/components/ui/tappable";
+import { stepShift } from "@/src/lib/ciphers/caesar";
+import { haptics } from "@/src/services/haptics";
+import { stylesFor } from "@/src/theme/look";
+import { corner, TARGET } from "@/src/theme/tokens";
+import { Wheel } from "./wheel";
+
+const LARGEST = 324;
+const CORNER_WIDTH = 64;
+
+interface WheelStageProps extends Omit<ComponentProps<typeof Wheel>, "size" | "restX" | "restY"> {
+  onRot13(): void;
+  onFinnishLetters(included: boolean): void;
+}
+
+/** The wheel, with a control in each corner that it leaves free. */
+export function WheelStage({ onRot13, onFinnishLetters, ...wheel }: WheelStageProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const size = Math.min(LARGEST, width);
+  // On a narrow screen the corners are too small for the top controls, which then need room above.
+  const headroom = Math.max(0, Math.min(26, (LARGEST + 34 - width) / 2));
+  const { shift, alphabet, onSettle } = wheel;
+  const hasFinnish = alphabet === 29;
+  const step = (by: number) => () => {
+    haptics.tick();
+    onSettle(stepShift(shift, by, alphabet));
+  };
+
+  return (
+    <View
+      style={[styles.stage, { paddingTop: headroom, height: (size || LARGEST) + headroom }]}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
+      <Tappable onPress={onRot13} style={[styles.corner, styles.rot13]}>
+        <Text maxFontSizeMultiplier={1.2} style={styles.label}>
+          ROT13
+        </Text>
+      </Tappable>
+      <Tappable
+        aria-label={hasFinnish ? "A–Z only" : "Add Å Ä Ö"}
+        onPress={() => onFinnishLetters(!hasFinnish)}
+        style={[styles.corner, styles.bay]}
+      >
+        <Text allowFontScaling={false} style={hasFinnish ? styles.label : styles.add}>
+          {hasFinnish ? "A–Z" : "Add"}
+        </Text>
+      </Tappable>
+      {size > 0 && (
+        <Wheel
+          {...wheel}
+          size={size}
+          restX={(width - CORNER_WIDTH) / 2}
+          restY={TARGET / 2 + 7 - size / 2 - headroom}
+        />
+      )}
+      <IconButton
+        icon="remove"
+        tone="accent"
+        label="Shift down"
+        onPress={step(-1)}
+        style={[styles.step, styles.down]}
+      />
+      <IconButton
+        icon="add"
+        tone="accent"
+        label="Shift up"
+        onPress={step(1)}
+        style={[styles.step, styles.up]}
+      />
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => {
+  const outlined = { position: "absolute", borderWidth: 1, borderColor: colors.outline } as const;
+  return {
+    stage: { width: "100%", maxWidth: 420, alignSelf: "center", alignItems: "center" },
+    corner: {
+      ...outlined,
+      top: 0,
+      width: CORNER_WIDTH,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: corner.md,
+    },
+    rot13: { left: 0 },
+    bay: { right: 0, borderStyle: "dashed" },
+    label: { fontSize: 14, fontWeight: "600", color: colors.accent },
+    add: { fontSize: 11, lineHeight: 14, marginBottom: 20, fontWeight: "600", color: colors.accent },
+    step: { ...outlined, bottom: 0 },
+    down: { left: 0 },
+    up: { right: 0 },
+  };
+});

@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import type { Mark } from "@/src/lib/ciphers/gade";
+import { isConverted, MARK_HEIGHT, type Box } from "@/src/lib/ciphers/gade-layout";
+import { stylesFor } from "@/src/theme/look";
+import { corner } from "@/src/theme/tokens";
+import { DrawnText, placedAt } from "./drawn-text";
+
+/** A typed character as it was read: a digit, a letter over its value, or a letter struck out. */
+export function AnswerMark({ mark, lit }: { mark: Mark & Box; lit: boolean }) {
+  const styles = useStyles();
+  const skipped = mark.digits === "";
+  return (
+    <View style={[placedAt(mark), lit && styles.lit]}>
+      <DrawnText
+        size={skipped ? 16 : 20}
+        leading={MARK_HEIGHT}
+        weight={skipped ? "400" : "600"}
+        tone={lit ? "onFill" : skipped ? "muted" : "text"}
+        style={[styles.character, skipped && styles.skipped]}
+      >
+        {isConverted(mark) ? mark.character.toUpperCase() : mark.character}
+      </DrawnText>
+      {isConverted(mark) && (
+        <DrawnText size={13} leading={14} weight="700" tone={lit ? "onFill" : "accent"}>
+          {mark.digits}
+        </DrawnText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = stylesFor((colors) => ({
+  lit: { borderRadius: corner.sm, backgroundColor: colors.fill },
+  // A wide letter may lean over its neighbours rather than be clipped.
+  character: { marginHorizontal: -6 },
+  skipped: { textDecorationLine: "line-through" },
+}));

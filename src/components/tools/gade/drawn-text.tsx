@@ -1,0 +1,41 @@
+import { Text, type TextProps, type TextStyle } from "react-native";
+import type { Box } from "@/src/lib/ciphers/gade-layout";
+import { useColors } from "@/src/theme/look";
+import type { Palette } from "@/src/theme/palette";
+import { systemTextScale } from "@/src/theme/tokens";
+
+/** The whole picture grows with the system's text, as far as a phone's width allows. */
+export const pictureScale = () => Math.min(1.6, Math.max(1, systemTextScale()));
+
+export const placedAt = ({ x, y, width, height }: Box) =>
+  ({ position: "absolute", left: x, top: y, width, height }) as const;
+
+interface DrawnTextProps extends TextProps {
+  size: number;
+  /** The height of its line. */
+  leading: number;
+  tone?: keyof Palette;
+  weight?: TextStyle["fontWeight"];
+}
+
+/** A character or two in the picture, which scales them itself. */
+export function DrawnText({ size, leading, tone = "text", weight = "600", style, ...props }: DrawnTextProps) {
+  const scale = pictureScale();
+  const color = useColors()[tone];
+  return (
+    <Text
+      {...props}
+      allowFontScaling={false}
+      style={[
+        {
+          fontSize: size * scale,
+          lineHeight: leading * scale,
+          fontWeight: weight,
+          textAlign: "center",
+          color,
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/src/components/ui/app-text";
+import type { Step } from "@/src/lib/ciphers/gade-layout";
+
+const NAMES: Record<Step, string> = {
+  read: "1  Read",
+  sort: "2  Sort",
+  fill: "3  Fill in",
+  repeat: "Repeat",
+  label: "4  Label",
+};
+
+interface StepHeadingProps {
+  step: Step;
+  y: number;
+  /** Finishes the sentence that the step's name starts. */
+  detail: string;
+  onHeight(height: number): void;
+}
+
+export function StepHeading({ step, y, detail, onHeight }: StepHeadingProps) {
+  return (
+    <View
+      style={[styles.heading, { top: y }]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
+    >
+      <AppText variant="detail" tone="muted">
+        <AppText variant="label">{NAMES[step]}</AppText> {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { position: "absolute", left: 3, right: 0 } });
