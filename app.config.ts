@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const env = process.env;
@@ -90,6 +91,7 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
+    ["expo-notifications", { icon: "./assets/brand/adaptive-icon.png", color: "#2563EB" }],
     ["react-native-maps", { androidGoogleMapsApiKey }],
     [
       "expo-location",
@@ -106,4 +108,8 @@ const config: ExpoConfig = {
   extra: { hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined },
 };
 
-export default config;
+// Notifications are local, so the push entitlement that their plugin adds would only complicate signing.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults["aps-environment"];
+  return entitlements;
+});

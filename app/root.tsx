@@ -2,6 +2,8 @@ import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { AppFrame } from "@/src/components/providers/app-frame";
 import { watchIncomingFiles } from "@/src/features/cartridges/incoming-files";
+import { useNewPostAlerts } from "@/src/features/notifications/notifications.hooks";
+import { pushService } from "@/src/features/notifications/notifications.service";
 import { loadRecords } from "@/src/services/storage/records";
 import { StackNavigator } from "./stack-navigator";
 
@@ -11,9 +13,18 @@ export function AppRoot() {
   const [loaded, setLoaded] = useState(false);
   useEffect(() => void loadRecords().then(() => setLoaded(true)), []);
   useEffect(() => watchIncomingFiles(), []);
-  if (!loaded) return null;
+  return loaded && <LoadedApp />;
+}
+
+function LoadedApp() {
+  const [ready, setReady] = useState(false);
+  useNewPostAlerts(pushService, ready);
+  function onReady() {
+    hideSplash();
+    setReady(true);
+  }
   return (
-    <AppFrame onReady={hideSplash}>
+    <AppFrame onReady={onReady}>
       <StackNavigator />
     </AppFrame>
   );

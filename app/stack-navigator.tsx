@@ -22,6 +22,12 @@ export function StackNavigator() {
       })}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen name="Search" getComponent={() => require("./blog/search").default} />
+      <Stack.Screen
+        name="Post"
+        getComponent={() => require("./blog/post").default}
+        options={{ headerTitle: () => null, animation: "fade_from_bottom" }}
+      />
       <Stack.Screen
         name="Cartridge"
         getComponent={() => require("./cartridge").default}

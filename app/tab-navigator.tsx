@@ -32,6 +32,11 @@ export function TabNavigator() {
       }}
     >
       <Tabs.Screen
+        name="Blog"
+        getComponent={() => require("./tabs/blog").default}
+        options={withIcon("newspaper", "newspaper-outline")}
+      />
+      <Tabs.Screen
         name="Cartridges"
         getComponent={() => require("./tabs/cartridges").default}
         options={withIcon("map", "map-outline")}

@@ -10,11 +10,14 @@ export const appLinks: LinkingOptions<StackRoutes> = {
     initialRouteName: "Tabs",
     screens: {
       ...Object.fromEntries(TOOLS.map(({ id }) => [toolRoute(id), toolRoute(id)])),
+      Search: "blog/search",
+      Post: { path: "blog/post/:slug?", parse: { id: Number } },
       Cartridge: "cartridges/:cartridgeId",
       Play: "cartridges/:cartridgeId/play",
       ToolsOverGame: "tools/over-game",
       Tabs: {
         screens: {
+          Blog: "blog",
           Cartridges: "cartridges",
           Tools: "tools",
           Settings: "settings",

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ToolRoutes } from "./tool-list";
 
 export type TabRoutes = {
+  Blog: undefined;
   Cartridges: undefined;
   Tools: undefined;
   Settings: undefined;
@@ -10,6 +11,9 @@ export type TabRoutes = {
 
 export type StackRoutes = ToolRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Search: undefined;
+  /** By its slug, or by its id from a notification. `anchor` is a place in it. */
+  Post: { slug?: string; id?: number; anchor?: string } | undefined;
   Cartridge: { cartridgeId: string };
   Play: { cartridgeId: string };
   /** The tools hub above the play screen, so that Back returns to the game. */

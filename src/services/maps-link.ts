@@ -1,7 +1,7 @@
-import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { formatDd } from "@/src/lib/geo/format";
+import { openOutside } from "./open-outside";
 
 function mapsLink(point: Coordinate, name: string) {
   const place = formatDd(point).replace(" ", "");
@@ -16,8 +16,5 @@ function mapsLink(point: Coordinate, name: string) {
 
 /** Rejects when no app can show a map. */
 export async function openInMaps(point: Coordinate, name = "Waypoint"): Promise<void> {
-  const link = mapsLink(point, name);
-  // expo-linking would replace the page, and a game in progress with it.
-  if (Platform.OS === "web") window.open(link, "_blank", "noopener");
-  else await openURL(link);
+  await openOutside(mapsLink(point, name));
 }

@@ -39,6 +39,12 @@ export const pageScript = `function (start) {
     if (place) scrollBy(0, place.getBoundingClientRect().top - top);
   };
 
+  // A player from another site can be stopped only by loading it afresh.
+  window.stopPlayers = function () {
+    for (const frame of document.querySelectorAll("iframe")) frame.replaceWith(frame.cloneNode());
+    for (const audio of document.querySelectorAll("audio")) audio.pause();
+  };
+
   function scrollToAnchor(name) {
     const target = document.getElementById("${anchorPrefix}" + name);
     if (!target) return name === "" || name === "top" ? scrollTo(0, 0) : undefined;

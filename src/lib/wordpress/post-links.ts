@@ -9,7 +9,8 @@ const idInQuery = (url: string) => Number(/^[^#]*[?&]p=(\d+)(?:[&#]|$)/.exec(url
 
 /** The post that a link may lead to, if it stays on one of the blog's sites. `leadsTo` settles it. */
 export function linkedPost(url: string, sites: string[]): PostReference | undefined {
-  if (!sites.some((site) => hostOf(site) === hostOf(url))) return undefined;
+  const host = hostOf(url);
+  if (!host || !sites.some((site) => hostOf(site) === host)) return undefined;
   const path = pathOf(url);
   const id = idInQuery(url) ?? Number(/\/archives\/(\d+)$/.exec(path)?.[1]);
   if (id) return { id };

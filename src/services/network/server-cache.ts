@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { focusManager, QueryClient } from "@tanstack/react-query";
 import type { PersistedClient, PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+import { AppState } from "react-native";
 
 /** Raise the number when the shape of any kept query changes: the old copy is then dropped. */
 const shapeVersion = "1";
@@ -13,6 +14,12 @@ export const serverCache = new QueryClient({
     // A failure shows the saved copy at once. Waiting for a connection or retrying would only delay it.
     queries: { retry: false, networkMode: "always", refetchOnReconnect: true },
   },
+});
+
+// Stale queries refresh when the app comes back to the front.
+focusManager.setEventListener((setFocused) => {
+  const states = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  return () => states.remove();
 });
 
 /** Spread into a query's options to keep its data on the device until it is replaced. It must be plain JSON. */

@@ -1,0 +1,14 @@
+import { useLayoutEffect } from "react";
+import { PostActions } from "@/src/components/blog/post-actions";
+import { PostView } from "@/src/components/blog/post-view";
+import { useWholePost } from "@/src/features/blog/blog.hooks";
+import type { RouteProps } from "@/src/navigation/routes";
+
+export default function PostRoute({ navigation, route: { params = {} } }: RouteProps<"Post">) {
+  const query = useWholePost(params);
+  const post = query.data;
+  useLayoutEffect(() => {
+    if (post) navigation.setOptions({ title: post.title, headerRight: () => <PostActions post={post} /> });
+  }, [navigation, post]);
+  return <PostView query={query} anchor={params.anchor} />;
+}

@@ -1,0 +1,1 @@
+export { BlogView as default } from "@/src/components/blog/blog-view";

@@ -1,0 +1,33 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { Ref } from "react";
+import { Loading } from "@/src/components/ui/empty-state";
+import { FaultBoundary } from "@/src/components/ui/fault-boundary";
+import type { PostSummary } from "@/src/lib/wordpress/post.types";
+import { PostCard } from "./post-card";
+
+interface PostListProps extends Omit<FlashListProps<PostSummary>, "renderItem"> {
+  isLoadingMore: boolean;
+  ref?: Ref<FlashListRef<PostSummary>>;
+}
+
+const renderCard = ({ item }: { item: PostSummary }) => (
+  <FaultBoundary fallback={<></>}>
+    <PostCard post={item} />
+  </FaultBoundary>
+);
+
+export function PostList({ isLoadingMore, ...props }: PostListProps) {
+  return (
+    <FlashList
+      {...props}
+      renderItem={renderCard}
+      keyExtractor={({ id }) => String(id)}
+      getItemType={({ leadImageUrl }) => (leadImageUrl ? "picture" : "text")}
+      // Otherwise a new post would arrive above the top edge, unseen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      ListFooterComponent={isLoadingMore ? <Loading label="Loading more posts" /> : null}
+    />
+  );
+}

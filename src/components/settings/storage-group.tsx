@@ -1,0 +1,32 @@
+import { Group } from "@/src/components/ui/group";
+import { Row } from "@/src/components/ui/row";
+import { ask, toast } from "@/src/features/notices/notices.store";
+import { clearCaches } from "@/src/features/settings/settings.actions";
+
+async function confirmAndClear() {
+  const answer = await ask({
+    title: "Clear caches?",
+    message:
+      "Posts and souvenirs will need a connection to load again. Your cartridges, saves and settings stay.",
+    choices: [{ value: "clear", label: "Clear", danger: true }],
+  });
+  if (!answer) return;
+  await clearCaches().then(
+    () => toast("Caches cleared", { tone: "success" }),
+    () => toast("Some files could not be removed. Try again.", { tone: "danger" }),
+  );
+}
+
+export function StorageGroup() {
+  return (
+    <Group title="Storage">
+      <Row
+        icon="trash-outline"
+        title="Clear caches"
+        detail="Saved posts, pictures and the souvenir calendar."
+        trailing={null}
+        onPress={() => void confirmAndClear()}
+      />
+    </Group>
+  );
+}

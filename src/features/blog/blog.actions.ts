@@ -1,0 +1,35 @@
+import { createURL } from "expo-linking";
+import { copyText } from "@/src/features/notices/notices.actions";
+import { toast } from "@/src/features/notices/notices.store";
+import { blogAddress } from "@/src/features/settings/settings.addresses";
+import { leadsTo, linkedPost } from "@/src/lib/wordpress/post-links";
+import type { PostSummary } from "@/src/lib/wordpress/post.types";
+import { openOutside } from "@/src/services/open-outside";
+import { shareLink } from "@/src/services/share-link";
+import { findPost } from "./blog.queries";
+
+export function openInBrowser(url: string): void {
+  openOutside(url).catch(() => toast("No app can open this link", { tone: "danger" }));
+}
+
+/** The post that a link in `from` leads to. Any other link is dealt with here, and gives undefined. */
+export async function followLink(url: string, from: PostSummary): Promise<PostSummary | undefined> {
+  const blog = blogAddress();
+  const reference = linkedPost(url, [blog, from.link]);
+  try {
+    const post = reference && (await findPost(blog, reference));
+    if (post && leadsTo(url, post)) return post;
+    openInBrowser(url);
+  } catch {
+    toast("That post is not saved. Connect to load it.", {
+      action: { label: "Open in browser", onPress: () => openInBrowser(url) },
+    });
+  }
+  return undefined;
+}
+
+export async function sharePost({ link, slug, title }: PostSummary): Promise<void> {
+  // A sample post exists only in the app.
+  const url = blogAddress() ? link : createURL(`/blog/post/${slug}`);
+  if (!(await shareLink(url, title))) await copyText(url);
+}

@@ -1,0 +1,15 @@
+export interface PostAlert {
+  postId: number;
+  title: string;
+  body: string;
+}
+
+/** The device's own notifications. */
+export interface Notifier {
+  /** Asks the user if need be, and gives whether notifications are allowed. */
+  requestPermission(): Promise<boolean>;
+  /** Gives false if the device would not show it. */
+  show(alert: PostAlert): Promise<boolean>;
+  /** Tells of each tap once, including the one that started the app. Gives a function that stops. */
+  onTap(listener: (postId: number) => void): () => void;
+}

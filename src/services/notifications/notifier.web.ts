@@ -1,0 +1,27 @@
+import type { Notifier } from "./notifier.types";
+
+const listeners = new Set<(postId: number) => void>();
+
+export const notifier: Notifier = {
+  // The app's own banner stands in if the browser refuses, so the switch need not wait for its answer.
+  async requestPermission() {
+    if ("Notification" in window) void Notification.requestPermission();
+    return true;
+  },
+
+  async show({ postId, title, body }) {
+    if (!("Notification" in window) || Notification.permission !== "granted") return false;
+    const notification = new Notification(title, { body, tag: `post-${postId}` });
+    notification.onclick = () => {
+      window.focus();
+      notification.close();
+      listeners.forEach((listener) => listener(postId));
+    };
+    return true;
+  },
+
+  onTap(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+};
