@@ -12,8 +12,12 @@ export const fieldOf = (table: LuaValue, key: string | number) =>
   isTable(table) ? table.get(key) : undefined;
 
 /** The values of a list, holes skipped. */
-export const listOf = (table: LuaValue): LuaValue[] =>
-  isTable(table) ? table.entries().flatMap(([key, value]) => (typeof key === "number" ? [value] : [])) : [];
+export function listOf(table: LuaValue): LuaValue[] {
+  const values: LuaValue[] = [];
+  if (isTable(table))
+    for (const entry of table.entries()) if (typeof entry[0] === "number") values.push(entry[1]);
+  return values;
+}
 
 export function tableOf(lua: LuaState, values: readonly LuaValue[]): LuaTable {
   const table = lua.newTable();

@@ -1,6 +1,6 @@
 import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { wrapLongitude } from "@/src/lib/geo/sphere";
-import type { LuaState, LuaValue } from "@/src/lib/lua/lua.types";
+import type { LuaState, LuaTable, LuaValue } from "@/src/lib/lua/lua.types";
 import { isTable, listOf } from "./lua-values";
 
 /** A ZonePoint's place. Nil, false and latitude 360 all mean "no place". */
@@ -12,13 +12,25 @@ export function readPlace(lua: LuaState, point: LuaValue): Coordinate | undefine
   return Math.abs(lat) <= 90 && Number.isFinite(lon) ? { lat, lon: wrapLongitude(lon) } : undefined;
 }
 
-export function readPlaces(lua: LuaState, points: LuaValue): Coordinate[] {
-  const places: Coordinate[] = [];
-  for (const point of listOf(points)) {
+/** A zone's corners, or its `OriginalPoint` if it has none. */
+export function readCorners(lua: LuaState, zone: LuaTable): Coordinate[] {
+  const corners: Coordinate[] = [];
+  for (const point of listOf(zone.get("Points"))) {
     const place = readPlace(lua, point);
-    if (place) places.push(place);
+    if (place) corners.push(place);
   }
-  return places;
+  const original = corners.length === 0 && readPlace(lua, zone.get("OriginalPoint"));
+  return original ? [original] : corners;
+}
+
+/** A quick test that allocates nothing. It may say no to corners that `readCorners` would find unchanged. */
+export function hasCorners(zone: LuaTable, corners: readonly Coordinate[]): boolean {
+  const points = zone.get("Points");
+  if (!isTable(points) || points.length() !== corners.length) return false;
+  return corners.every(({ lat, lon }, at) => {
+    const point = points.get(at + 1);
+    return isTable(point) && point.get("latitude") === lat && point.get("longitude") === lon;
+  });
 }
 
 export const samePlace = (a: Coordinate | undefined, b: Coordinate | undefined) =>

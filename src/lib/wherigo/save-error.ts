@@ -1,6 +1,6 @@
 import type { ScriptProblem } from "./game.types";
 
-export type SaveErrorKind = "damaged" | "other-cartridge" | "newer-version" | "unsavable";
+type SaveErrorKind = "damaged" | "other-cartridge" | "newer-version" | "unsavable";
 
 const messages: Record<SaveErrorKind, string> = {
   damaged: "This saved game is damaged.",

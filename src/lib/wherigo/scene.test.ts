@@ -61,6 +61,7 @@ test("a tap runs OnClick instead of opening the detail", () => {
 test("the detail closes when its object goes out of reach", () => {
   const play = playScript(`item("Rug", zone("Room", 0))`);
   play.tap("Rug");
+  play.tap("Rug");
   play.standAt(50);
   expect(play.view.detail).toBeUndefined();
   play.standAt(0);

@@ -7,7 +7,7 @@ import { reuse, reuseList } from "./same-data";
 import type { World } from "./world";
 import type { Zone } from "./zone";
 
-export type Lists = Pick<GameView, "zones" | "items" | "inventory" | "tasks" | "emptyTexts" | "detail">;
+type Lists = Pick<GameView, "zones" | "items" | "inventory" | "tasks" | "emptyTexts" | "detail">;
 
 const EMPTY_TEXT_FIELDS: [ListName, string][] = [
   ["locations", "EmptyZonesListText"],

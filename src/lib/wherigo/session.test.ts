@@ -136,6 +136,13 @@ describe("a runaway script", () => {
   });
 });
 
+test("a fatal OnSync refuses the save, and tells why", () => {
+  const play = playScript(`function cart:OnSync() return 1 + self:OnSync() end`);
+  expect(() => play.game.save({ sync: true })).toThrow(
+    expect.objectContaining({ kind: "unsavable", problem: expect.objectContaining({ fatal: true }) }),
+  );
+});
+
 test("a top level that fails is fatal", () => {
   const play = playScript(`error("no")`);
   expect(play.problems).toMatchObject([{ fatal: true, details: "test:1: no" }]);

@@ -1,5 +1,5 @@
 import { LuaError } from "@/src/lib/lua/lua-error";
-import type { LuaState, LuaValue } from "@/src/lib/lua/lua.types";
+import type { LuaState } from "@/src/lib/lua/lua.types";
 import { installApi } from "./api/install";
 import type {
   Fix,
@@ -14,7 +14,7 @@ import type {
 import { isTruthy } from "./lua-values";
 import { fatalProblem, handlerProblem } from "./problems";
 import { SaveError } from "./save-error";
-import { encodeSave, type Keep, type SavedGame } from "./save-format";
+import { encodeSave, type SavedGame } from "./save-format";
 import { ViewBuilder } from "./view";
 import { World } from "./world";
 
@@ -77,21 +77,10 @@ export class Session implements Game {
   restore(saved: SavedGame): GameStep {
     const { world } = this;
     try {
-      const roots = this.lua.restore(saved.heap);
-      world.objects.restore(saved.objects, roots);
-      world.zones.restore(saved.zones);
-      world.timers.restore(saved.timers);
-      world.prompts.restore(saved.prompts, roots);
+      world.restore(saved);
     } catch (error) {
       throw new SaveError("damaged", error);
     }
-    world.journal.restore(saved.journal);
-    world.trail.restore(saved.trail);
-    const shown = world.objects.withId(saved.detail?.id);
-    world.detail = shown && { object: shown, listed: saved.detail?.listed ?? false };
-    world.statusText = saved.statusText;
-    world.commandCount = saved.commandCount;
-    world.started = true;
     this.reportedErrors = saved.reportedErrors;
     this.completed = saved.completed;
     this.progress = saved.progress;
@@ -114,7 +103,6 @@ export class Session implements Game {
   }
 
   save({ sync }: { sync: boolean }) {
-    const { world } = this;
     const step = this.step("bookkeeping", () => sync && this.fireBehindPrompt("OnSync"));
     if (this.stopped)
       throw new SaveError(
@@ -124,24 +112,9 @@ export class Session implements Game {
       );
     // A request to save, made while saving, is served already.
     const effects = step.effects.filter(({ type }) => type !== "checkpoint");
-    const roots: LuaValue[] = [];
-    const keep: Keep = (value) => roots.push(value) - 1;
+    const { reportedErrors, completed, progress } = this;
     try {
-      const saved: SavedGame = {
-        objects: world.objects.save(keep),
-        zones: world.zones.save(),
-        timers: world.timers.save(),
-        prompts: world.prompts.save(keep),
-        journal: world.journal.save(),
-        trail: world.trail.save(),
-        detail: world.detail && { id: world.detail.object.id, listed: world.detail.listed },
-        statusText: world.statusText,
-        commandCount: world.commandCount,
-        reportedErrors: this.reportedErrors,
-        completed: this.completed,
-        progress: this.progress,
-        heap: this.lua.snapshot(roots),
-      };
+      const saved = { reportedErrors, completed, progress, ...this.world.save() };
       return { view: step.view, effects, data: encodeSave(saved, this.program.hash) };
     } catch (error) {
       throw new SaveError("unsavable", error);

@@ -29,7 +29,7 @@ export class ViewBuilder {
     const { world, view: earlier } = this;
     const next = { ...earlier, ...rest };
 
-    if (!sameData(this.builtFor, this.sceneKey())) {
+    if (this.sceneKey().some((part, at) => part !== this.builtFor[at])) {
       world.zones.reviewAll();
       this.scene = new Scene(world);
       this.scene.updateDetail();
@@ -54,7 +54,7 @@ export class ViewBuilder {
 
   private sceneKey() {
     const { events, zones, detail } = this.world;
-    return [events.entries, zones.changes, detail?.object.id];
+    return [events.entries, zones.changes, detail];
   }
 }
 

@@ -9,9 +9,12 @@ import { type GameObject, isThing, Objects } from "./objects";
 import { type Viewpoint, viewpointAt } from "./outline";
 import { samePlace } from "./places";
 import { Prompts } from "./prompts";
+import type { Keep, SavedGame } from "./save-format";
 import { Timers } from "./timers";
 import { Trail } from "./trail";
 import { Zones } from "./zones";
+
+type SavedWorld = Omit<SavedGame, "reportedErrors" | "completed" | "progress">;
 
 /** All the state of one game that lies outside the Lua heap. Its parts reach each other through it. */
 export class World {
@@ -85,6 +88,39 @@ export class World {
     const key = effect.type === "screen" ? effect.type : JSON.stringify(effect);
     this.effects.delete(key);
     this.effects.set(key, effect);
+  }
+
+  save(): SavedWorld {
+    const roots: LuaValue[] = [];
+    const keep: Keep = (value) => roots.push(value) - 1;
+    return {
+      objects: this.objects.save(keep),
+      zones: this.zones.save(),
+      timers: this.timers.save(),
+      prompts: this.prompts.save(keep),
+      journal: this.journal.save(),
+      trail: this.trail.save(),
+      detail: this.detail && { id: this.detail.object.id, listed: this.detail.listed },
+      statusText: this.statusText,
+      commandCount: this.commandCount,
+      heap: this.lua.snapshot(roots),
+    };
+  }
+
+  /** Fires no events. */
+  restore(saved: SavedWorld) {
+    const roots = this.lua.restore(saved.heap);
+    this.objects.restore(saved.objects, roots);
+    this.zones.restore(saved.zones);
+    this.timers.restore(saved.timers);
+    this.prompts.restore(saved.prompts, roots);
+    this.journal.restore(saved.journal);
+    this.trail.restore(saved.trail);
+    const shown = this.objects.withId(saved.detail?.id);
+    this.detail = shown && { object: shown, listed: saved.detail?.listed ?? false };
+    this.statusText = saved.statusText;
+    this.commandCount = saved.commandCount;
+    this.started = true;
   }
 
   takeEffects(): GameEffect[] {

@@ -3,7 +3,7 @@ import type { Course } from "@/src/lib/geo/sphere";
 import type { ZoneView } from "./game.types";
 import type { GameObject } from "./objects";
 import { centreOf, courseToOutline, type Outline, outlineOf, type Viewpoint } from "./outline";
-import { readPlace, readPlaces, samePlace } from "./places";
+import { hasCorners, readCorners, readPlace, samePlace } from "./places";
 import { sameData } from "./same-data";
 import type { World } from "./world";
 
@@ -18,10 +18,7 @@ export const INSIDE = 3;
 const LEAVING_MARGIN_M = 5;
 
 /** A zone as the player last saw it. */
-export type ZoneLook = Pick<
-  ZoneView,
-  "name" | "description" | "media" | "icon" | "place" | "points" | "proximityM"
->;
+type ZoneLook = Pick<ZoneView, "name" | "description" | "media" | "icon" | "place" | "points" | "proximityM">;
 
 /** An outline that remembers its last measurement. */
 export class MeasuredOutline {
@@ -75,11 +72,8 @@ export class Zone {
     this.proximityM = lua.toNumber(table.get("ProximityRange")) ?? 0;
     this.distantM = lua.toNumber(table.get("DistanceRange")) ?? -1;
 
-    let points = readPlaces(lua, table.get("Points"));
-    if (points.length === 0) {
-      const place = readPlace(lua, table.get("OriginalPoint"));
-      if (place) points = [place];
-    }
+    if (this.shape && hasCorners(table, this.shape.outline.points)) return this.shape;
+    const points = readCorners(lua, table);
     const before = this.shape?.outline.points ?? [];
     if (points.length !== before.length || points.some((point, at) => !samePlace(point, before[at]))) {
       if (this.shape) this.claimedM = 0;

@@ -40,7 +40,7 @@ test.each([
     `Wherigo.Distance(5) < 10, math.floor(Wherigo.Distance(10, "ft")), (Wherigo.Distance(2) * 3):GetValue "m"`,
     "true 3 6",
   ],
-  [`Wherigo.Distance:made(Wherigo.Distance(1)), (pcall(Wherigo.Distance, 1, "furlongs"))`, "true false"],
+  [`Wherigo.Distance:made(Wherigo.Distance(1)), Wherigo.Distance(2, "Meter")()`, "true 2"],
   [`(pcall(function() return (5).Name end))`, "false"],
   // Geometry
   [

@@ -2,17 +2,14 @@ import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { type Course, courseBetween, destinationOf } from "@/src/lib/geo/sphere";
 import { LuaError } from "@/src/lib/lua/lua-error";
 import type { LuaTable, LuaValue } from "@/src/lib/lua/lua.types";
-import { fieldOf } from "../lua-values";
+import { fieldOf, isTable } from "../lua-values";
 import { courseToOutline, outlineOf, viewpointAt } from "../outline";
-import { readPlace, readPlaces } from "../places";
+import { readCorners } from "../places";
 import type { World } from "../world";
 import { addFunctions, defineClass, defineTable } from "./definitions";
 
 const METRES_PER_UNIT = new Map(
   Object.entries({
-    m: 1,
-    meters: 1,
-    metres: 1,
     km: 1000,
     kilometers: 1000,
     kilometres: 1000,
@@ -26,11 +23,9 @@ const METRES_PER_UNIT = new Map(
 
 export type CreatePoint = (place: Coordinate, altitude?: LuaValue) => LuaTable;
 
-function metresPer(unit: LuaValue): number {
-  const metres = typeof unit === "string" ? METRES_PER_UNIT.get(unit.toLowerCase()) : unit === undefined && 1;
-  if (!metres) throw new LuaError(`unknown unit of distance${typeof unit === "string" ? ` '${unit}'` : ""}`);
-  return metres;
-}
+/** openWIG takes a unit that it does not know for metres, and a cartridge tested there must run here. */
+const metresPer = (unit: LuaValue) =>
+  (typeof unit === "string" && METRES_PER_UNIT.get(unit.toLowerCase())) || 1;
 
 /**
  * Some players make a Distance an object and others a bare number, and authors test on one. Here it is a number
@@ -92,9 +87,7 @@ export function defineGeometry(world: World, wherigo: LuaTable): CreatePoint {
     return number;
   };
   const courseToZone = (point: LuaValue, zone: LuaValue, name: string) => {
-    const points = readPlaces(lua, fieldOf(zone, "Points"));
-    const original = readPlace(lua, fieldOf(zone, "OriginalPoint"));
-    if (points.length === 0 && original) points.push(original);
+    const points = isTable(zone) ? readCorners(lua, zone) : [];
     const from = viewpointAt(placeIn(point, name));
     return points.length > 0 ? courseToOutline(from, outlineOf(points)) : undefined;
   };

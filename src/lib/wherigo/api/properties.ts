@@ -8,7 +8,7 @@ import { INSIDE, ZONE_STATES } from "../zone";
 import type { CreatePoint } from "./geometry";
 
 /** A field that is worked out when it is read, or whose assignment has a side effect. */
-export interface Property {
+interface Property {
   get(object: GameObject): LuaValue;
   /** Without it, an assignment is ignored. */
   set?(object: GameObject, value: LuaValue): void;

@@ -1,6 +1,8 @@
 import fc from "fast-check";
+import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { destinationOf } from "@/src/lib/geo/sphere";
-import type { Playthrough } from "./playthrough";
+import type { GameProgram } from "../game.types";
+import { Playthrough } from "./playthrough";
 
 type Move = {
   kind: "answer" | "visit" | "wander" | "claim" | "tap" | "command" | "wait";
@@ -65,4 +67,23 @@ export function makeMove(play: Playthrough, { kind, a, b }: Move, typedAnswers: 
   } else {
     play.moveTo(destinationOf(play.fix, { distanceM: a / 25, bearing: b }));
   }
+}
+
+/** Plays the moves twice, once with a restore after each, and expects no difference. Gives the unbroken run. */
+export function expectRestoresToChangeNothing(
+  { program, start }: { program: GameProgram; start: Coordinate },
+  moves: readonly Move[],
+  typedAnswers: readonly string[],
+) {
+  const [unbroken, resumed] = [new Playthrough(program, start), new Playthrough(program, start)];
+  for (const move of moves) {
+    makeMove(unbroken, move, typedAnswers);
+    makeMove(resumed, move, typedAnswers);
+    resumed.resume();
+    expect(resumed.view).toEqual(unbroken.view);
+    expect(resumed.game.nextTickInMs()).toBe(unbroken.game.nextTickInMs());
+  }
+  expect(resumed.effects).toEqual(unbroken.effects);
+  expect(unbroken.problems).toEqual([]);
+  return unbroken;
 }
