@@ -37,6 +37,8 @@ test.each([
   `string.gsub('a', '.', ${SPIN})`,
   `local _ = setmetatable({}, { __index = ${SPIN} }).x`,
   "table.insert({}, -1e15, 1)",
+  "string.upper(('a\\200'):rep(1e5))",
+  "string.format('%q', ('\\n'):rep(1e5))",
   "pcall(string.find, ('a'):rep(40), ('a*'):rep(40) .. 'b')",
   "pcall(string.match, ('a'):rep(40), ('a?'):rep(40) .. ('a'):rep(40) .. 'b')",
   "pcall(string.gsub, ('a'):rep(300), ('(.-)'):rep(20) .. 'b', '')",

@@ -44,7 +44,7 @@ export function readChunk(bytes: Uint8Array): FunctionRecord {
 
   /** Passes over `size` bytes, and gives where they begin. */
   function take(size: number) {
-    if (size > bytes.length - offset) rejectChunk("it ends too soon");
+    if (size > text.length - offset) rejectChunk("it ends too soon");
     offset += size;
     return offset - size;
   }
@@ -69,6 +69,13 @@ export function readChunk(bytes: Uint8Array): FunctionRecord {
     return items;
   }
 
+  /** Most of a chunk is these, so they are checked and read in one go. */
+  function words(): number[] {
+    const values: number[] = [];
+    for (let at = take(word() * 4); at < offset; at += 4) values.push(view.getUint32(at, littleEndian));
+    return values;
+  }
+
   function constant(): Constant {
     const type = byte();
     if (type === 4) return string();
@@ -88,10 +95,10 @@ export function readChunk(bytes: Uint8Array): FunctionRecord {
       parameterCount: byte(),
       varargFlags: byte(),
       registerCount: byte(),
-      words: list(word),
+      words: words(),
       constants: list(constant),
       children: list(() => record(source, depth + 1)),
-      lines: list(word),
+      lines: words(),
       locals: list(() => ({ name: string(), start: word(), end: word() })),
       upvalueNames: list(string),
     };

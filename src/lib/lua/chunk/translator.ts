@@ -195,7 +195,7 @@ function translateFunction(record: FunctionRecord, program: Program, outerEnviro
   record.constants.forEach((value, index) => (prototype.k[constantSlot(index)] = new Cell(value)));
   prototype.p = record.children.map((inner) => translateFunction(inner, program, record.upvalueCount));
   prototype.code = translateCode(record, prototype.p);
-  prototype.lineinfo = record.words.map((_, position) => record.lines[position] ?? 0);
+  prototype.lineinfo = record.lines.length > 0 ? record.lines : record.words.map(() => 0);
   prototype.locvars = record.locals.map(({ name, start, end }) => ({
     varname: new DebugName(name),
     startpc: start,

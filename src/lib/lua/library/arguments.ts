@@ -10,7 +10,7 @@ export const NO_RESULTS: LuaValue[] = [];
 /** As many as a C function of Lua 5.1 can return. */
 export const MOST_RESULTS = 8000;
 
-export function rejectType(value: LuaValue, position: number, expected: string): never {
+function rejectType(value: LuaValue, position: number, expected: string): never {
   throw new ArgumentError(position, `${expected} expected, got ${typeName(value)}`);
 }
 

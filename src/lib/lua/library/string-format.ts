@@ -48,6 +48,14 @@ function formatFloat(value: number, conversion: string, layout: Layout) {
   return pad(layout, sign, keepsPoint ? digits.replace(/^(\d+)(e|$)/, "$1.$2") : digits, true);
 }
 
+function quote(text: ByteString) {
+  const escaped = text.replace(/["\\\n\r\0]/g, (byte) => {
+    step();
+    return QUOTED[byte] ?? `\\${byte}`;
+  });
+  return `"${escaped}"`;
+}
+
 function formatValue(value: LuaValue, position: number, conversion: string, layout: Layout): ByteString {
   switch (conversion) {
     case "s":
@@ -69,7 +77,7 @@ function formatValue(value: LuaValue, position: number, conversion: string, layo
     case "c":
       return pad(layout, "", String.fromCharCode(numberArgument(value, position) & 255));
     case "q":
-      return `"${stringArgument(value, position).replace(/["\\\n\r\0]/g, (byte) => QUOTED[byte] ?? `\\${byte}`)}"`;
+      return quote(stringArgument(value, position));
     default:
       throw new LuaError(`invalid option '%${conversion}' to 'format'`);
   }

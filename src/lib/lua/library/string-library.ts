@@ -1,5 +1,5 @@
 import { fromBytes, toBytes } from "../byte-string";
-import { newString, reserveString, stepOver } from "../guard";
+import { newString, reserveString, step, stepOver } from "../guard";
 import { LuaError } from "../lua-error";
 import type { ByteString, LuaValue } from "../lua.types";
 import type { Runtime } from "../runtime";
@@ -46,7 +46,11 @@ function rep(subject: LuaValue, times: LuaValue) {
 /** Only ASCII letters change, as in the C locale: other bytes are parts of UTF-8 characters. */
 function changeCase(subject: LuaValue, change: (letters: string) => string) {
   const text = newString(stringArgument(subject, 1));
-  return /[\x80-\xff]/.test(text) ? text.replace(/[A-Za-z]+/g, change) : change(text);
+  if (!/[\x80-\xff]/.test(text)) return change(text);
+  return text.replace(/[A-Za-z]+/g, (letters) => {
+    step();
+    return change(letters);
+  });
 }
 
 export function openStringLibrary(runtime: Runtime) {

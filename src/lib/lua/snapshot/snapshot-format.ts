@@ -38,7 +38,9 @@ export type SavedHeap = v.InferOutput<typeof snapshotSchema>;
 
 /** The length and FNV-1a. It only has to notice a save that belongs to another cartridge. */
 export function hashChunk(chunk: Uint8Array): string {
+  const { length } = chunk;
+  const { imul } = Math;
   let hash = 0x811c9dc5;
-  for (let index = 0; index < chunk.length; index++) hash = Math.imul(hash ^ chunk[index]!, 0x01000193);
-  return `${chunk.length}-${(hash >>> 0).toString(16)}`;
+  for (let index = 0; index < length; index++) hash = imul(hash ^ chunk[index]!, 0x01000193);
+  return `${length}-${(hash >>> 0).toString(16)}`;
 }
