@@ -42,7 +42,7 @@ export function PostCard({ post }: { post: PostSummary }) {
 const useStyles = stylesFor((colors) => ({
   card: { gap: space.xs, padding: space.lg, borderBottomWidth: 1, borderBottomColor: colors.hairline },
   picture: {
-    aspectRatio: 2,
+    aspectRatio: 16 / 9,
     marginBottom: space.sm,
     borderRadius: corner.md,
     backgroundColor: colors.recessed,

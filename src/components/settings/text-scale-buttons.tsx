@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
 import { Tappable } from "@/src/components/ui/tappable";
 import { stepTextScale, TEXT_SCALES, useSettings } from "@/src/features/settings/settings.store";
-import { corner } from "@/src/theme/tokens";
+import { corner, space } from "@/src/theme/tokens";
 
 const STEPS = [
   { step: -1, label: "A−", name: "A−, smaller text", end: TEXT_SCALES[0] },
@@ -32,5 +32,10 @@ export function TextScaleButtons() {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: "row" },
-  button: { alignItems: "center", justifyContent: "center", borderRadius: corner.pill },
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.xs,
+    borderRadius: corner.pill,
+  },
 });

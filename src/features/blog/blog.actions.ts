@@ -21,7 +21,7 @@ export async function followLink(url: string, from: PostSummary): Promise<PostSu
     if (post && leadsTo(url, post)) return post;
     openInBrowser(url);
   } catch {
-    toast("That post is not saved. Connect to load it.", {
+    toast("The blog could not be reached to open this link.", {
       action: { label: "Open in browser", onPress: () => openInBrowser(url) },
     });
   }

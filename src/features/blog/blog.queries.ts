@@ -2,6 +2,7 @@ import { infiniteQueryOptions } from "@tanstack/react-query";
 import { isReferredTo } from "@/src/lib/wordpress/post-links";
 import type { PostPage } from "@/src/lib/wordpress/post-lists";
 import type { Post, PostReference } from "@/src/lib/wordpress/post.types";
+import { serverCache } from "@/src/services/network/server-cache";
 import { fetchPosts } from "./blog.api";
 import { readBody, savedPosts, savePosts, summaryOf } from "./blog.storage";
 
@@ -23,6 +24,12 @@ export const pagesQuery = (blog: string, search?: string) =>
     refetchOnReconnect: "always",
     staleTime: 5 * MINUTE,
   });
+
+export const renewPostList = (blog: string) =>
+  serverCache.invalidateQueries(
+    { queryKey: pagesQuery(blog).queryKey, exact: true },
+    { cancelRefetch: false },
+  );
 
 async function fetchOne(blog: string, reference: PostReference) {
   const { id, slug } = reference;

@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { fetchHeadlines } from "@/src/features/blog/blog.api";
+import { renewPostList } from "@/src/features/blog/blog.queries";
 import { toast } from "@/src/features/notices/notices.store";
 import { blogAddress } from "@/src/features/settings/settings.addresses";
 import { notifier } from "@/src/services/notifications/notifier";
@@ -14,7 +15,9 @@ async function checkForNewPosts() {
   // A check that fails is made up for by the next.
   const frontPage = await fetchHeadlines(blog).catch(() => undefined);
   if (!frontPage || !resumes || blog !== blogAddress()) return;
-  for (const { id: postId, title } of takeNewPosts(blog, frontPage).reverse()) {
+  const newPosts = takeNewPosts(blog, frontPage);
+  if (newPosts.length > 0) void renewPostList(blog);
+  for (const { id: postId, title } of newPosts.reverse()) {
     if (await notifier.show({ postId, title: "New post", body: title }).catch(() => false)) continue;
     const onPress = () => openListeners.forEach((listener) => listener(postId));
     toast(`New post: ${title}`, { action: { label: "Read", onPress } });

@@ -4,7 +4,7 @@ export const pageStyle = `
 html { background: var(--page); color: var(--text); font-size: calc(16px * var(--scale));
   -webkit-text-size-adjust: none; text-size-adjust: none; overflow-anchor: none; }
 body { margin: 0 auto; max-width: 720px; padding: 16px 16px calc(32px + var(--bottomInset));
-  font: 1rem/1.55 system-ui, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere; }
+  font: 1rem/1.55 -apple-system, "Segoe UI", Roboto, sans-serif; overflow-wrap: anywhere; }
 header { margin-bottom: 1.2em; }
 header time { color: var(--muted); font-size: 0.82em; }
 h1, h2, h3, h4, h5, h6 { line-height: 1.25; margin: 1.4em 0 0.5em; font-weight: 600; }

@@ -48,20 +48,28 @@ export function readReply(json: string): WirePost[] | undefined {
 const shortened = (text: string, length: number) =>
   text.length <= length ? text : `${text.slice(0, length).replace(/\s\S{0,30}$|[\ud800-\udbff]$/, "")}…`;
 
+/** The shortcode of a plugin that is gone, such as `[map id="3"]`. A formula's `[A+B]` is none. */
+const shortcode = /\s?\[(?:[a-z][\w-]+ [\w-]+=[^[\]]*|\/[a-z][\w-]+)\]/g;
+const tidied = (excerpt: string) =>
+  excerpt
+    .replace(shortcode, "")
+    .replace(/\s?\[…\]$/, "…")
+    .trim();
+
 /** Parses the post's HTML, which takes a moment for a long one. */
 export function toPost(wire: WirePost, cachedAt: number): Post {
   const html = wire.content?.rendered ?? "";
   const content = parse(html);
   const text = textOf(content);
   const title = plainText(wire.title.rendered);
-  const excerpt = plainText(wire.excerpt?.rendered ?? "").replace(/\s?\[…\]$/, "…");
+  const excerpt = tidied(plainText(wire.excerpt?.rendered ?? ""));
   const featured = wire._embedded?.["wp:featuredmedia"][0];
   const sizes = featured?.media_details?.sizes;
   return {
     id: wire.id,
     slug: normalSlug(wire.slug),
     title: shortened(title, 300) || "Untitled",
-    excerpt: shortened(excerpt || text, 200),
+    excerpt: shortened(excerpt || tidied(text.slice(0, 1000)), 200),
     publishedAt: wire.date_gmt,
     link: wire.link,
     leadImageUrl:

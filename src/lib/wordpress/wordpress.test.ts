@@ -36,6 +36,11 @@ describe("replies", () => {
     expect(readReply(reply)).toBeUndefined(),
   );
 
+  test("an excerpt loses shortcodes, but not formulas", () => {
+    const excerpt = { rendered: '[map id="3"]N 61 29.[A+B][C=1][/map] [&hellip;]' };
+    expect(read({ excerpt }).excerpt).toBe("N 61 29.[A+B][C=1]…");
+  });
+
   test("one odd post is skipped", () => {
     expect(readReply(JSON.stringify([{ ...wire, date_gmt: null }, wire]))).toHaveLength(1);
   });

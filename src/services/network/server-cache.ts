@@ -7,7 +7,7 @@ import { AppState } from "react-native";
 /** Raise the number when the shape of any kept query changes: the old copy is then dropped. */
 const shapeVersion = "1";
 /** Android's AsyncStorage cannot read a value over about 2 MB, and the user's own data shares its 6 MB. */
-const maxCharacters = 600_000;
+const maxBytes = 1_500_000;
 
 export const serverCache = new QueryClient({
   defaultOptions: {
@@ -27,13 +27,13 @@ export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity } as 
 
 /** Leaves out the largest queries if all do not fit, and the failures of the rest, which mean nothing later. */
 function serialize(client: PersistedClient) {
-  let room = maxCharacters;
+  let room = maxBytes;
   const queries = client.clientState.queries
     .map((query) => ({
       ...query,
       state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
     }))
-    .map((query) => ({ query, size: JSON.stringify(query).length }))
+    .map((query) => ({ query, size: new TextEncoder().encode(JSON.stringify(query)).length }))
     .sort((a, b) => a.size - b.size)
     .filter(({ size }) => (room -= size) >= 0)
     .map(({ query }) => query);

@@ -1,0 +1,4 @@
+/** A page has no say over its browser's cache. */
+export function WebCacheSweep() {
+  return null;
+}
