@@ -141,6 +141,13 @@ test.describe("GPS averaging", () => {
     await expect(result(page)).toContainText("Kept 5/7 samples");
     await expect(result(page)).toContainText(/± [45]\.\d m/);
     await expectAccessible(page);
+
+    await button(page, "Start").click();
+    await expect(result(page)).toContainText("Kept 1/1 samples");
+    await button(page, "Back").click();
+    await page.getByRole("tab", { name: "Tools" }).click();
+    await button(page, /^GPS averaging/).click();
+    await expect(result(page)).toContainText("Kept 1/1 samplesMeasured");
   });
 
   test("explains a denied permission", async ({ page, context }) => {

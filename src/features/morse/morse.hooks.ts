@@ -15,7 +15,7 @@ function meterLevel(samples: Float32Array): number {
   return Math.max(0, 1 + (10 * Math.log10(energy / samples.length)) / METER_RANGE_DB) || 0;
 }
 
-export type ListeningStatus = "idle" | "listening" | "denied" | "unavailable" | "lost";
+type ListeningStatus = "idle" | "listening" | "denied" | "unavailable" | "lost";
 
 /** Decodes the microphone. `onText` gets the whole text of this listening each time that it changes. */
 export function useListening(onText: (text: string) => void) {

@@ -7,7 +7,7 @@ export interface WordValue {
   sum: number;
 }
 
-export interface TextValue {
+interface TextValue {
   words: WordValue[];
   sum: number;
   digitSum: number;

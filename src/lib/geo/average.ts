@@ -8,7 +8,7 @@ export interface PositionSample extends Coordinate {
   at: number;
 }
 
-export interface AveragePosition {
+interface AveragePosition {
   coordinate: Coordinate;
   keptCount: number;
   /** Null when no kept sample states its accuracy. */

@@ -1,4 +1,4 @@
-export type AudioFormat = "WAV" | "MP3" | "M4A" | "AAC" | "FLAC";
+type AudioFormat = "WAV" | "MP3" | "M4A" | "AAC" | "FLAC";
 
 export const hasTag = (bytes: Uint8Array, offset: number, tag: string): boolean =>
   [...tag].every((character, index) => bytes[offset + index] === character.charCodeAt(0));

@@ -5,7 +5,7 @@ import type { Sound } from "./sound";
 const SILENT_PEAK = 1e-4;
 const WORK_MS_BETWEEN_PAUSES = 20;
 
-export type SoundReading = { kind: "text"; text: string } | { kind: "silence" } | { kind: "no-morse" };
+type SoundReading = { kind: "text"; text: string } | { kind: "silence" } | { kind: "no-morse" };
 
 interface Options {
   signal: AbortSignal;

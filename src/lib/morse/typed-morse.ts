@@ -1,6 +1,6 @@
 import { CHARACTER_OF_CODE, characterOf } from "./alphabet";
 
-export type TypedMorse =
+type TypedMorse =
   { kind: "text"; text: string; unknownCodes: string[] } | { kind: "stray-character"; character: string };
 
 function toPlainSigns(typed: string): string {

@@ -19,7 +19,7 @@ export type Alternative = { coordinate: Coordinate } & (
   { kind: "order"; order: number[] } | { kind: "ten-year" }
 );
 
-export type ThreeCodeSolution = Decoded & { alternatives: Alternative[] };
+type ThreeCodeSolution = Decoded & { alternatives: Alternative[] };
 
 // Places count from 0 through the 18 digits of the three codes.
 const EVEN_LAYOUT = { lat: [2, 10, 7, 15, 0, 16, 5], lon: [1, 12, 17, 9, 6, 4, 13, 11] };

@@ -14,7 +14,7 @@ import {
 } from "./codes";
 
 /** `isRounded`: both last digits repeat the one before, as encoders that drop them write it. */
-export type TwoCodeSolution = Reading<{ coordinate: Coordinate; isRounded: boolean }, CodeCause>;
+type TwoCodeSolution = Reading<{ coordinate: Coordinate; isRounded: boolean }, CodeCause>;
 
 // Places count from 0 through the ten base-36 digits of the two codes, most significant first.
 const LATITUDE_PLACES = [2, 4, 5, 6, 9];

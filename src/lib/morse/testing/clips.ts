@@ -1,20 +1,23 @@
 import { CHARACTER_OF_CODE } from "../alphabet";
 
+// Jest makes each look-up of a global slow, and these run for every sample.
+const { PI, cos, imul, log, max, min, sin, sqrt } = Math;
+
 const CODE_OF_CHARACTER = new Map([...CHARACTER_OF_CODE].map(([code, character]) => [character, code]));
 
 export function seededRandom(seed: number) {
   let state = seed;
   const uniform = () => {
     state = (state + 0x9e3779b9) | 0;
-    let mixed = Math.imul(state ^ (state >>> 16), 0x21f0aaad);
-    mixed = Math.imul(mixed ^ (mixed >>> 15), 0x735a2d97);
+    let mixed = imul(state ^ (state >>> 16), 0x21f0aaad);
+    mixed = imul(mixed ^ (mixed >>> 15), 0x735a2d97);
     return (((mixed ^ (mixed >>> 15)) >>> 0) + 0.5) / 2 ** 32;
   };
-  const normal = () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
+  const normal = () => sqrt(-2 * log(uniform())) * cos(2 * PI * uniform());
   return { uniform, normal };
 }
 
-export interface ClipOptions {
+interface ClipOptions {
   wpm?: number;
   pitchHz?: number;
   sampleRate?: number;
@@ -52,16 +55,16 @@ export function morseClip(text: string, options: ClipOptions = {}): Float32Array
   const rampSamples = 0.004 * sampleRate;
   for (const [start, end] of tones) {
     for (let index = start; index < end; index++) {
-      const ramp = Math.min(1, (index - start) / rampSamples, (end - index) / rampSamples);
-      samples[index] = amplitude * ramp * Math.sin((2 * Math.PI * pitchHz * index) / sampleRate);
+      const ramp = min(1, (index - start) / rampSamples, (end - index) / rampSamples);
+      samples[index] = amplitude * ramp * sin((2 * PI * pitchHz * index) / sampleRate);
     }
   }
-  const noise = Math.sqrt((amplitude ** 2 / 2 / 10 ** (snrDb / 10)) * (sampleRate / 2 / 2500));
+  const noise = sqrt((amplitude ** 2 / 2 / 10 ** (snrDb / 10)) * (sampleRate / 2 / 2500));
   return noise > 0 ? samples.map((sample) => sample + noise * random.normal()) : samples;
 }
 
 export const toPcm16 = (samples: Float32Array) =>
-  Buffer.from(Int16Array.from(samples, (sample) => Math.max(-1, Math.min(1, sample)) * 0x7fff).buffer);
+  Buffer.from(Int16Array.from(samples, (sample) => max(-1, min(1, sample)) * 0x7fff).buffer);
 
 export function riffChunk(tag: string, body: Buffer, size = body.length) {
   const head = Buffer.from(`${tag}size`);
