@@ -78,7 +78,8 @@ test("only the handle drags, the scale holds still meanwhile, and a drag can be 
   await page.mouse.move(centre.x - 180, centre.y, { steps: 6 });
   await expect(bearing).toHaveValue("270");
   await expect(distance).toHaveValue("250");
-  await expect(plot).toHaveAccessibleName(/Rings are 50 m apart/);
+  await expect(plot).toContainText("250 m");
+  await expect(plot).not.toContainText("300 m");
   await page.mouse.up();
   await expect(plot).toHaveAccessibleName(/250 m at 270°.*Rings are 100 m apart/);
 

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTool } from "@/src/features/tools/tools.hooks";
+import type { Variables } from "@/src/lib/formula/formula.types";
 import { variablesFrom } from "@/src/lib/formula/typed-values";
+import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { parseCoordinate } from "@/src/lib/geo/parse-coordinate";
 import { isSameLeg, type LegText } from "@/src/lib/projection/leg-text";
-import { readLeg } from "@/src/lib/projection/read-leg";
+import { readLeg, type Leg } from "@/src/lib/projection/read-leg";
 import type { EarthModel } from "@/src/lib/projection/route";
 import { solve } from "@/src/lib/projection/solution";
 import { activeLegIn, inputsOf, legsIn, MOST_LEGS, PROJECTION_FORM } from "./projection.inputs";
@@ -17,7 +19,7 @@ interface Drag {
 }
 
 /** The stored inputs, and all that can be done to them. */
-function useLegs() {
+export function useLegs() {
   const tool = useTool(PROJECTION_FORM);
   const [drags, setDrags] = useState<Drag[]>([]);
   const texts = legsIn(tool.inputs);
@@ -71,29 +73,29 @@ function useLegs() {
   };
 }
 
-export function useProjection() {
-  const stored = useLegs();
-  const { tool, texts, active } = stored;
-  // A drag is stored once, when it ends.
-  const [dragged, setDragged] = useState<LegText>();
+/** The inputs as read. */
+export interface Projection {
+  start: Coordinate | undefined;
+  legs: Leg[];
+  active: number;
+  model: EarthModel;
+  variables: Variables;
+}
 
-  const startReading = parseCoordinate(tool.inputs.from);
-  const start = startReading.status === "ok" ? startReading.coordinate : undefined;
-  const model: EarthModel = tool.inputs.model === "wgs84" ? "wgs84" : "sphere";
+export function readProjection({ tool, texts, active }: ReturnType<typeof useLegs>): Projection {
+  const start = parseCoordinate(tool.inputs.from);
   const variables = variablesFrom(tool.letters);
-  const storedLegs = texts.map((text) => readLeg(text, variables));
-  const legs = storedLegs.map((leg, index) =>
-    dragged && index === active ? readLeg(dragged, variables) : leg,
-  );
-
   return {
-    stored,
-    model,
-    hasStart: start !== undefined,
-    legs,
-    leg: legs[active] ?? readLeg(BLANK_LEG, {}),
-    typed: dragged ?? stored.text,
-    solution: solve(start, legs, active, model),
-    showDrag: setDragged,
+    start: start.status === "ok" ? start.coordinate : undefined,
+    legs: texts.map((text) => readLeg(text, variables)),
+    active,
+    model: tool.inputs.model === "wgs84" ? "wgs84" : "sphere",
+    variables,
   };
+}
+
+/** Works the legs out, with the dragged one in place of the active one. */
+export function workOut({ start, legs: stored, active, model, variables }: Projection, dragged?: LegText) {
+  const legs = stored.map((leg, index) => (dragged && index === active ? readLeg(dragged, variables) : leg));
+  return { legs, leg: legs[active] ?? readLeg(BLANK_LEG, {}), solution: solve(start, legs, active, model) };
 }

@@ -36,6 +36,8 @@ export interface PlotContent {
   plan: Plan;
   scale: Scale;
   me?: Course;
+  /** A finger is on the tip. */
+  isHeld?: boolean;
 }
 
 /** Paths are SVG path data, empty where there is nothing to draw. */
@@ -58,6 +60,7 @@ export interface Scene {
 
 export const HANDLE_RADIUS = 13;
 export const LONGEST_TICK = 7;
+const FINGER_RADIUS = 28;
 const HEAD_LENGTH = 14;
 /** A search area smaller than this could not be seen at all. */
 const LEAST_HALF_SIZE = 2.5;
@@ -138,7 +141,11 @@ const bearingSpots = (bearing: number, arcRadius: number) => (width: number, hei
       }),
   );
 
-export function sceneOf(frame: PlotFrame, { leg, active, plan, scale, me }: PlotContent, pose: Pose): Scene {
+export function sceneOf(
+  frame: PlotFrame,
+  { leg, active, plan, scale, me, isHeld }: PlotContent,
+  pose: Pose,
+): Scene {
   const { radius } = frame;
   const place = ({ bearing, distanceM }: Course) => pointAt(bearing, (distanceM / pose.rimM) * radius);
   const linesOf = (path: Course[]) =>
@@ -171,6 +178,11 @@ export function sceneOf(frame: PlotFrame, { leg, active, plan, scale, me }: Plot
     spots: ringSpots(ring, ring > radius - 1, pose.bearing),
   }));
   const wanted: (WantedLabel | false | undefined)[] = [
+    isHeld && {
+      key: "reach",
+      text: `${leg.distance.status === "ok" ? shortNumber(leg.distance.value) : ""} ${leg.text.unit}`,
+      spots: around(tip, FINGER_RADIUS, 0),
+    },
     ringLabels.pop(),
     me &&
       mePoint && { key: "me", text: "You", spots: around(mePoint, 10, me.bearing + (isMeBeyond ? 180 : 0)) },

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { formatDmm } from "@/src/lib/geo/format";
 import { describeCases } from "@/test/reference";
 import { readLeg } from "./read-leg";
-import { solve } from "./solution";
+import { alternativeTo, solve } from "./solution";
 
 describeCases("tools/projection.json", (path) => {
   const { direct } = JSON.parse(readFileSync(path, "utf8"));
@@ -16,7 +16,8 @@ describeCases("tools/projection.json", (path) => {
         return expect(fault.cause ?? fault.status).toBe(error);
       }
       for (const model of ["sphere", "wgs84"]) {
-        const { target, other } = solve({ lat: input.lat, lon: input.lon }, [leg], 0, model);
+        const solution = solve({ lat: input.lat, lon: input.lon }, [leg], 0, model);
+        const [target, other] = [solution.target, alternativeTo(solution, 0, model)];
         expect(Math.abs(target.lat - expected[model].lat)).toBeLessThan(1e-7);
         expect(Math.abs(target.lon - expected[model].lon)).toBeLessThan(1e-7);
         expect(formatDmm(target)).toBe(expected[model].dmm);

@@ -4,7 +4,7 @@ import { parseCoordinate } from "@/src/lib/geo/parse-coordinate";
 import { courseBetween, destinationOf } from "@/src/lib/geo/sphere";
 import { readLeg } from "./read-leg";
 import { searchAreaOf, totalsOf } from "./route";
-import { solve } from "./solution";
+import { alternativeTo, solve } from "./solution";
 
 const TAMPERE = { lat: 61.4975, lon: 23.76 };
 const leg = (bearing, distance, unit = "m") => readLeg({ bearing, distance, unit }, {});
@@ -65,8 +65,9 @@ test("legs are drawn before there is a start, but give no coordinates", () => {
 });
 
 test("WGS84 prints differently at 1 km, but not at 100 m north", () => {
-  expect(solve(TAMPERE, [leg("0", "100")], 0, "sphere").other.printsDifferently).toBe(false);
-  const { other } = solve(TAMPERE, [leg("90", "1000")], 0, "sphere");
+  const otherOf = (given) => alternativeTo(solve(TAMPERE, [given], 0, "sphere"), 0, "sphere");
+  expect(otherOf(leg("0", "100")).printsDifferently).toBe(false);
+  const other = otherOf(leg("90", "1000"));
   expect([formatDmm(other.target), formatMargin(other.gapM)]).toEqual([
     "N 61° 29.850 E 023° 46.727",
     "3.7 m",

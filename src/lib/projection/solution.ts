@@ -12,8 +12,6 @@ export interface Solution {
   /** Where the active leg starts and ends. */
   centre?: Coordinate;
   target?: Coordinate;
-  /** The same target on the other earth model. */
-  other?: { target: Coordinate; gapM: number; printsDifferently: boolean };
   plan: Plan;
   letters: string[];
 }
@@ -37,13 +35,27 @@ export function solve(
   };
   if (!start) return { ...drawing, stretches: [] };
 
-  const target = stretches[active]?.to;
-  const otherTarget = walk(start, courses, model === "sphere" ? "wgs84" : "sphere")[active]?.to;
-  const other = target &&
-    otherTarget && {
-      target: otherTarget,
-      gapM: distanceOnWgs84(target, otherTarget),
-      printsDifferently: formatDmm(target) !== formatDmm(otherTarget),
-    };
-  return { ...drawing, stretches, centre, target, other };
+  return { ...drawing, stretches, centre, target: stretches[active]?.to };
+}
+
+export interface Alternative {
+  model: EarthModel;
+  target: Coordinate;
+  gapM: number;
+  printsDifferently: boolean;
+}
+
+/** The same target with every leg worked out on the other earth model. */
+export function alternativeTo(
+  { stretches }: Solution,
+  active: number,
+  used: EarthModel,
+): Alternative | undefined {
+  const [start, ours] = [stretches[0]?.from, stretches[active]?.to];
+  const model = used === "sphere" ? "wgs84" : "sphere";
+  const courses = stretches.map(({ course }) => course);
+  const target = start && walk(start, courses, model)[active]?.to;
+  if (!ours || !target) return undefined;
+  const printsDifferently = formatDmm(ours) !== formatDmm(target);
+  return { model, target, gapM: distanceOnWgs84(ours, target), printsDifferently };
 }

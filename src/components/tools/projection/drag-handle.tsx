@@ -10,21 +10,19 @@ import type { Point } from "@/src/lib/projection/plot-shapes";
 const SIZE = 56;
 
 interface DragEvents {
-  onGrab(): void;
   /** How far the finger is from where it came down. */
   onMove(shift: Point): void;
   /** `isKept` is false when the system took the touch away. */
   onRelease(isKept: boolean): void;
 }
 
-/** One gesture for the handle's whole life. It reads screen positions, since the handle moves under the finger. */
+/** One gesture for the handle's whole life. It measures from the touch itself, so that the first pixels count. */
 function createDrag() {
   let down = { x: 0, y: 0 };
   let events: DragEvents | undefined;
   // Written inline, these would be compiled to worklets, which see only a copy of the variables above.
   const on = {
     begin: ({ absoluteX, absoluteY }: Touch) => void (down = { x: absoluteX, y: absoluteY }),
-    start: () => events?.onGrab(),
     update: ({ absoluteX, absoluteY }: Touch) =>
       events?.onMove({ x: absoluteX - down.x, y: absoluteY - down.y }),
     end: (_: Touch, isKept: boolean) => events?.onRelease(isKept),
@@ -35,7 +33,6 @@ function createDrag() {
     .minDistance(2)
     .maxPointers(1)
     .onBegin(on.begin)
-    .onStart(on.start)
     .onUpdate(on.update)
     .onEnd(on.end);
   return { gesture, listen: (latest: DragEvents) => void (events = latest) };

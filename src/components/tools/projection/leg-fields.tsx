@@ -6,6 +6,7 @@ import { useIsNarrow } from "@/src/components/tools/use-is-narrow";
 import { Field, type FieldProps } from "@/src/components/ui/field";
 import { IconButton } from "@/src/components/ui/icon-button";
 import { SegmentedTabs } from "@/src/components/ui/segmented-tabs";
+import { usePacedDragged } from "@/src/features/projection/projection.store";
 import { DISTANCE_UNITS } from "@/src/lib/geo/units";
 import { steppedBearing, steppedDistance } from "@/src/lib/projection/adjust-leg";
 import { nearestCompassPoint } from "@/src/lib/projection/compass-points";
@@ -17,6 +18,8 @@ import { space } from "@/src/theme/tokens";
 
 type Name = "bearing" | "distance";
 
+const PACE_MS = 100;
+const NOTES = { bearing: "From true north", distance: "As dragged" };
 const UNITS = DISTANCE_UNITS.map((unit) => ({ value: unit, label: unit }));
 /** A longer text, such as a formula, needs the whole width. */
 const LONGEST_SIDE_BY_SIDE = 8;
@@ -31,7 +34,7 @@ interface LegFieldsProps {
 }
 
 function bearingNote({ bearing, text }: Leg) {
-  if (bearing.status !== "ok") return { hint: "From true north", ...readingNote(text.bearing, bearing) };
+  if (bearing.status !== "ok") return { hint: NOTES.bearing, ...readingNote(text.bearing, bearing) };
   const value = bearing.isPlainNumber ? "" : `${shortNumber(bearing.value)}°, `;
   return { hint: `${value}${nearestCompassPoint(bearing.value)}, true north` };
 }
@@ -51,6 +54,7 @@ export function LegFields({ typed, leg, number, onChange }: LegFieldsProps) {
   const propsOf = (name: Name, title: string, stepped: (leg: Leg, direction: 1 | -1) => string) => {
     const value = (focused === name ? typed : leg.text)[name];
     return {
+      name,
       label: number ? `${title}, leg ${number}` : title,
       value,
       onChangeText(text: string) {
@@ -96,11 +100,22 @@ export function LegFields({ typed, leg, number, onChange }: LegFieldsProps) {
 }
 
 interface SteppedFieldProps extends FieldProps {
+  name: Name;
   stepLabels: [string, string];
   onStep(direction: 1 | -1): void;
 }
 
-function SteppedField({ stepLabels: [less, more], onStep, ...props }: SteppedFieldProps) {
+function SteppedField({
+  name,
+  value,
+  hint,
+  error,
+  stepLabels: [less, more],
+  onStep,
+  ...props
+}: SteppedFieldProps) {
+  const dragged = usePacedDragged(PACE_MS)?.[name] ?? value;
+  const isMoved = dragged !== value;
   function step(direction: 1 | -1) {
     haptics.tick();
     onStep(direction);
@@ -108,6 +123,10 @@ function SteppedField({ stepLabels: [less, more], onStep, ...props }: SteppedFie
   return (
     <Field
       {...props}
+      value={dragged}
+      // A note on the typed value would be wrong now, but its line stays so that nothing shifts under the finger.
+      hint={isMoved && (hint ?? error) ? NOTES[name] : hint}
+      error={isMoved ? undefined : error}
       keyboardType={MIXED_KEYBOARD}
       autoComplete="off"
       returnKeyType="done"

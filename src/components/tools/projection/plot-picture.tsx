@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import Svg, { Circle, G, Path, Rect, Text } from "react-native-svg";
 import type { Label } from "@/src/lib/projection/plot-labels";
 import {
@@ -34,11 +35,20 @@ function Word({ x, y, text, fontSize, color, bold }: WordProps) {
   );
 }
 
-function Rose({ frame }: { frame: PlotFrame }) {
+/** A square whose origin is its centre. */
+function Canvas({ size, children }: { size: number; children: ReactNode }) {
+  return (
+    <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+      {children}
+    </Svg>
+  );
+}
+
+export function Rose({ frame }: { frame: PlotFrame }) {
   const colors = useColors();
   const { radius, fontSize } = frame;
   return (
-    <G>
+    <Canvas size={frame.size}>
       <Circle r={radius} fill={colors.recessed} stroke={colors.outline} />
       <Path d={ticksPath(5, radius, 3)} stroke={colors.outline} />
       <Path d={ticksPath(15, radius, 5)} stroke={colors.outline} />
@@ -52,7 +62,7 @@ function Rose({ frame }: { frame: PlotFrame }) {
           bold
         />
       ))}
-    </G>
+    </Canvas>
   );
 }
 
@@ -66,16 +76,28 @@ function Stop({ x, y, isStart }: Scene["stops"][number]) {
   return <Circle cx={x} cy={y} r={4} fill={colors.page} stroke={colors.text} strokeWidth={2} />;
 }
 
-function Caption({ kind, width, height, ...word }: Omit<Label, "key"> & { kind: string; fontSize: number }) {
+function Caption({
+  kind,
+  x,
+  y,
+  width,
+  height,
+  text,
+  fontSize,
+}: Omit<Label, "key"> & { kind: string; fontSize: number }) {
   const colors = useColors();
+  const word = { x, y, text, fontSize };
   if (!kind.startsWith("ring"))
-    return <Word {...word} color={kind === "bearing" ? colors.accent : colors.text} bold />;
+    return (
+      <Word {...word} color={kind === "bearing" || kind === "reach" ? colors.accent : colors.text} bold />
+    );
   return (
     <G>
       <Rect
-        x={word.x - width / 2}
-        y={word.y - height / 2}
-        {...{ width, height }}
+        x={x - width / 2}
+        y={y - height / 2}
+        width={width}
+        height={height}
         rx={6}
         fill={colors.recessed}
       />
@@ -104,8 +126,7 @@ export function PlotPicture({ frame, scene, isHeld }: { frame: PlotFrame; scene:
       .filter(({ key }) => key.startsWith("ring") === ofRings)
       .map(({ key, ...label }) => <Caption key={key} kind={key} {...label} fontSize={fontSize} />);
   return (
-    <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
-      <Rose frame={frame} />
+    <Canvas size={size}>
       {scene.rings.map((radius, index) => (
         <Ring key={index} radius={radius} />
       ))}
@@ -148,6 +169,6 @@ export function PlotPicture({ frame, scene, isHeld }: { frame: PlotFrame; scene:
       <Circle r={4.5} fill={colors.text} />
       {scene.me && <Me {...scene.me} />}
       {captions(false)}
-    </Svg>
+    </Canvas>
   );
 }

@@ -5,27 +5,26 @@ import { ResultArea } from "@/src/components/tools/result-area";
 import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
 import { Icon } from "@/src/components/ui/icon";
+import { workOut, type Projection } from "@/src/features/projection/projection.hooks";
+import { usePacedDragged } from "@/src/features/projection/projection.store";
 import { formatDmm, formatMargin } from "@/src/lib/geo/format";
-import type { Leg } from "@/src/lib/projection/read-leg";
 import { searchAreaOf, type EarthModel } from "@/src/lib/projection/route";
-import type { Solution } from "@/src/lib/projection/solution";
+import { alternativeTo, type Alternative } from "@/src/lib/projection/solution";
 import { space } from "@/src/theme/tokens";
 
+const PACE_MS = 350;
+
 interface ProjectionAnswerProps {
-  legs: Leg[];
-  active: number;
-  hasStart: boolean;
-  solution: Solution;
-  model: EarthModel;
+  projection: Projection;
   onUseModel(model: EarthModel): void;
 }
 
-function nextStep({ legs, active, hasStart }: ProjectionAnswerProps) {
+function nextStep({ legs, active, start: origin }: Projection) {
   const unfinished = legs.findIndex((leg) => !leg.course);
   const leg = legs[unfinished];
   if (!leg || unfinished > active) return "Add the start to get the target's coordinates.";
   if (unfinished < active) return `Finish leg ${unfinished + 1} first.`;
-  const start = hasStart ? "" : " The target also needs a start.";
+  const start = origin ? "" : " The target also needs a start.";
   if (leg.text.bearing === "" && leg.text.distance === "")
     return `Drag the ring, or type a bearing and a distance. A whole phrase works too: 187,44 m at 30,73°.${start}`;
   const [name, text] =
@@ -33,18 +32,19 @@ function nextStep({ legs, active, hasStart }: ProjectionAnswerProps) {
   return `${text === "" ? "Add" : "Finish"} the ${name}.${start}`;
 }
 
-export function ProjectionAnswer(props: ProjectionAnswerProps) {
-  const { legs, active, solution, model, onUseModel } = props;
-  const { target, other } = solution;
-  const leg = legs[active];
-  const area = leg && searchAreaOf(leg);
+export function ProjectionAnswer({ projection, onUseModel }: ProjectionAnswerProps) {
+  const { active, model } = projection;
+  const { legs, leg, solution } = workOut(projection, usePacedDragged(PACE_MS));
+  const { target } = solution;
+  const other = alternativeTo(solution, active, model);
+  const area = searchAreaOf(leg);
   const title = legs.length > 1 ? `End of leg ${active + 1}` : "Target";
   return (
-    <ResultArea spoken={target && formatDmm(target)} hint={nextStep(props)}>
+    <ResultArea spoken={target && formatDmm(target)} hint={nextStep({ ...projection, legs })}>
       {target && (
         <CoordinateResult coordinate={target} title={model === "wgs84" ? `${title} on WGS84` : title}>
           {other && (other.printsDifferently || model === "wgs84") && (
-            <OtherModel model={model === "sphere" ? "wgs84" : "sphere"} {...other} onUse={onUseModel} />
+            <OtherModel {...other} onUse={onUseModel} />
           )}
           <View style={styles.facts}>
             {area && (
@@ -63,7 +63,7 @@ export function ProjectionAnswer(props: ProjectionAnswerProps) {
   );
 }
 
-type OtherModelProps = NonNullable<Solution["other"]> & { model: EarthModel; onUse(model: EarthModel): void };
+type OtherModelProps = Alternative & { onUse(model: EarthModel): void };
 
 function OtherModel({ model, target, gapM, onUse }: OtherModelProps) {
   const isWgs84 = model === "wgs84";

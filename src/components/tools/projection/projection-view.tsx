@@ -3,7 +3,7 @@ import { CoordinateField } from "@/src/components/tools/coordinate-field";
 import { LetterFields } from "@/src/components/tools/letter-fields";
 import { ToolPage, type ToolPageHandle } from "@/src/components/tools/tool-page";
 import { Button } from "@/src/components/ui/button";
-import { useProjection } from "@/src/features/projection/projection.hooks";
+import { readProjection, useLegs, workOut } from "@/src/features/projection/projection.hooks";
 import { CompassPlot } from "./compass-plot";
 import { LegFields } from "./leg-fields";
 import { LegList } from "./leg-list";
@@ -14,36 +14,23 @@ const EXAMPLE =
   "From N 61° 29.850 E 023° 45.600 that ends at N 61° 29.937 E 023° 45.708. Formulas work too: A×10 m at BC°.";
 
 export function ProjectionView() {
-  const { stored, model, hasStart, legs, leg, typed, solution, showDrag } = useProjection();
-  const { tool, active, addLeg, selectLeg } = stored;
+  const stored = useLegs();
+  const { tool, text, active, addLeg, selectLeg } = stored;
+  const projection = readProjection(stored);
+  const { legs, leg, solution } = workOut(projection);
   const page = useRef<ToolPageHandle>(null);
   return (
     <ToolPage ref={page} tool={tool} example={EXAMPLE}>
       <CoordinateField label="Start" value={tool.inputs.from} onChangeText={(from) => tool.set({ from })} />
-      <CompassPlot
-        leg={leg}
-        active={active}
-        legCount={legs.length}
-        solution={solution}
-        onDrag={showDrag}
-        onDrop={stored.keepDrag}
-        onUndo={stored.undoDrag}
-      />
+      <CompassPlot projection={projection} onDrop={stored.keepDrag} onUndo={stored.undoDrag} />
       <LegFields
-        typed={typed}
+        typed={text}
         leg={leg}
         number={legs.length > 1 ? active + 1 : undefined}
         onChange={stored.edit}
       />
       <LetterFields letters={solution.letters} values={tool.letters} onChange={tool.setLetter} />
-      <ProjectionAnswer
-        legs={legs}
-        active={active}
-        hasStart={hasStart}
-        solution={solution}
-        model={model}
-        onUseModel={(chosen) => tool.set({ model: chosen })}
-      />
+      <ProjectionAnswer projection={projection} onUseModel={(model) => tool.set({ model })} />
       {solution.target && addLeg && (
         <Button
           label="Continue from here"

@@ -1,30 +1,36 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { poseBetween, type Pose } from "@/src/lib/projection/plot-scene";
 
 const GLIDE_MS = 240;
 
 /** The pose to draw: it glides to a new target, except under a finger and under reduced motion. */
-export function useGlide({ bearing, share, rimM }: Pose, isHeld: boolean): Pose {
+export function useGlide(target: Pose, isHeld: boolean): Pose {
+  const { bearing, share, rimM } = target;
   const isStill = useReducedMotion() || isHeld;
-  const [shown, setShown] = useState({ bearing, share, rimM });
-  const hasArrived = shown.bearing === bearing && shown.share === share && shown.rimM === rimM;
-  if (isStill && !hasArrived) setShown({ bearing, share, rimM });
+  const [onTheWay, setOnTheWay] = useState<Pose>();
+  const drawn = useRef(target);
 
-  const departure = useEffectEvent(() => (hasArrived ? undefined : shown));
-  useEffect(() => {
-    const from = departure();
-    if (!from) return;
-    const to = { bearing, share, rimM };
+  useLayoutEffect(() => {
+    const [from, to] = [drawn.current, { bearing, share, rimM }];
+    if (isStill || (from.bearing === bearing && from.share === share && from.rimM === rimM)) {
+      drawn.current = to;
+      return;
+    }
     const startedAt = performance.now();
-    const advance = () => {
+    let frame = 0;
+    function advance() {
       const time = (performance.now() - startedAt) / GLIDE_MS;
-      setShown(time < 1 ? poseBetween(from, to, 1 - (1 - time) ** 3) : to);
+      drawn.current = time < 1 ? poseBetween(from, to, 1 - (1 - time) ** 3) : to;
+      setOnTheWay(time < 1 ? drawn.current : undefined);
       if (time < 1) frame = requestAnimationFrame(advance);
+    }
+    advance();
+    return () => {
+      cancelAnimationFrame(frame);
+      setOnTheWay(undefined);
     };
-    let frame = requestAnimationFrame(advance);
-    return () => cancelAnimationFrame(frame);
-  }, [bearing, share, rimM]);
+  }, [bearing, share, rimM, isStill]);
 
-  return shown;
+  return onTheWay ?? target;
 }
