@@ -93,6 +93,7 @@ test("legs are chained, edited, removed and remembered", async ({ page }) => {
   const totals = page.getByTestId("leg-totals");
   await page.goto(link({ bearing: "0", distance: "0,3", unit: "km" }));
   await button("Continue from here").click();
+  await expect(bearing).toBeFocused();
   await expect(bearing).toBeInViewport();
   await bearing.fill("E");
   await expect(page.getByTestId("plot-ray")).toBeAttached();
@@ -130,6 +131,47 @@ test("a link with formulas gives both earth models, and the point can be sent on
   );
   await button("Back").click();
   await expect(button("Use the sphere")).toBeVisible();
+});
+
+test("a finger on the plot scrolls the page, and on the handle it turns the arrow", async ({ page }) => {
+  const { bearing, plot } = partsOf(page);
+  await page.goto(link({ bearing: "90", distance: "100" }));
+  await expect(bearing).toHaveValue("90");
+  const screen = await page.context().newCDPSession(page);
+  async function swipeUp({ x, y }: { x: number; y: number }) {
+    for (const [step, type] of (["touchStart", "touchMove", "touchMove", "touchMove"] as const).entries())
+      await screen.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y: y - step * 25 }] });
+    await screen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  const centre = await centreOf(plot);
+  await swipeUp(await centreOf(page.getByTestId("projection-handle")));
+  await expect(plot).toHaveAccessibleName(/at 5\d°/);
+  expect(await centreOf(plot)).toEqual(centre);
+
+  const turned = await bearing.inputValue();
+  await swipeUp({ x: centre.x - 50, y: centre.y + 50 });
+  await expect.poll(async () => (await centreOf(plot)).y).toBeLessThan(centre.y);
+  await expect(bearing).toHaveValue(turned);
+});
+
+test("the arrow glides to a typed bearing, but not under reduced motion", async ({ page }) => {
+  async function shapesOnTheWay(reducedMotion: "reduce" | "no-preference") {
+    await page.emulateMedia({ reducedMotion });
+    await page.goto(link({ bearing: "0", distance: "100" }));
+    const ray = page.getByTestId("plot-ray");
+    await expect(ray).toHaveAttribute("d", /L0.00 -/);
+    const shapes = await ray.evaluateHandle((node) => {
+      const seen = new Set<string | null>();
+      new MutationObserver(() => seen.add(node.getAttribute("d"))).observe(node, { attributeFilter: ["d"] });
+      return seen;
+    });
+    await partsOf(page).bearing.fill("180");
+    await expect(ray).toHaveAttribute("d", /L0.00 \d/);
+    return shapes.evaluate((seen) => seen.size);
+  }
+  expect(await shapesOnTheWay("no-preference")).toBeGreaterThan(1);
+  expect(await shapesOnTheWay("reduce")).toBe(1);
 });
 
 test.describe("with location on", () => {

@@ -35,9 +35,10 @@ export function CoordinateField({ label, value, onChangeText }: CoordinateFieldP
   const note = readingNote(value, reading);
 
   function fill(text: string, notice: string) {
-    onChangeText(text);
     if (value.trim() !== "" && value !== text)
       toast(notice, { action: { label: "Undo", onPress: () => onChangeText(value) } });
+    // Last, so that the notice of a refusal is the one that stays.
+    onChangeText(text);
   }
 
   async function paste() {

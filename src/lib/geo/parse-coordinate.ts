@@ -9,8 +9,12 @@ export type { CoordinateReading };
 const GRID = /(?<![\d.,])\d{6,8}(?:[.,]\d{1,4})?\D{1,12}(?<!\d[.,])\d{6,8}(?!\d)/;
 
 /** "Stage 2:" or "Final", but not "Lat:" or "North", which belong to the coordinate. */
-const LABELS = [/^[^:]{0,60}?[a-zà-ÿ]{2}[^:]{0,20}: ?(?!$)/i, /^(?:[a-zà-ÿ]{3,30} ){1,6}(?=[a-z]? ?-?\d)/i];
-const MEANINGFUL_WORD = /\b(?:l[ao][tn]|lng|leveys|pituus|north|south|east|west|pohjoi|etel|it[ä]|län)/i;
+const LABELS = [
+  /^[^:]{0,60}?[a-zà-ÿ]{2}[^:]{0,20}: ?(?!$)/i,
+  /^(?:[a-zà-ÿ]{3,30} ){1,6}(?=[a-z] ?\d|-?\d+[.,°])/i,
+];
+const MEANINGFUL_WORD =
+  /\b(?:l[ao][tn]|lng|leveys|pituus|mii?nus|north|south|east|west|pohjoi|etel|it[ä]|län)/i;
 
 const isUnreadable = (reading: CoordinateReading) =>
   reading.status === "error" && reading.cause === "unreadable";

@@ -2,7 +2,8 @@ import { tidied } from "./plain-marks";
 import { readPair, type CoordinateReading } from "./read-pair";
 import { refusal } from "./reading";
 
-export const LINK = /\b(?:geo:|maps:|https?:\/\/|www\.|maps\.(?:app|apple|google)\.|goo\.gl\/)\S*/i;
+export const LINK =
+  /\b(?:geo:|maps:|https?:\/\/|www\.|google\.[a-z.]{2,6}\/maps|maps\.(?:app|apple|google)\.|goo\.gl\/)\S*/i;
 
 const NUMBER = "([+-]?\\d{1,3}(?:\\.\\d{1,20})?)";
 const pattern = (source: string) => new RegExp(source.replaceAll("#N", NUMBER), "i");
@@ -13,6 +14,7 @@ const PLACES = [
   pattern("[?&]mlat=#N&mlon=#N"),
   /[?&](?:q|query|daddr|destination|coordinate)=(?:loc:)?([^&(#]{3,160})/i,
   /\/(?:place|search)\/([^/?@]{3,160})/i,
+  pattern("/dir/(?:[^/@]{0,200}/){0,10}#N, ?#N(?:/@|/?$)"),
   pattern("^geo: ?#N, ?#N(?![\\d.])"),
   pattern("[?&#](?:ll|center|cp)=#N[,~] ?#N"),
   pattern("[?&#]lat=#N&(?:lon|lng)=#N"),

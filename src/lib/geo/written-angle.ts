@@ -23,6 +23,13 @@ const REWRITES: [RegExp, string][] = [
   [/(?<![\d.,])(\d{1,3})(?:o|\*)(?= ?\d)/g, "$1°"],
   [/(\d) ?d ?(\d+) ?m ?([\d.,]+) ?s/g, "$1°$2'$3\""],
   [/(\d) ?d ?([\d.,]+) ?m(?![a-z])/g, "$1°$2'"],
+  // Another mark in place of the right one, where the thousandths leave no doubt.
+  [/([nsewpil] ?\d{1,3})['"](?= ?\d\d[.,]\d{3})/g, "$1°"],
+  [/(° ?\d\d?[.,]\d{3})"/g, "$1'"],
+  [/ (?:and|ja) /g, "; "],
+  [/\bmii?nus ?/g, "-"],
+  [/\b([ne])\/(?:lat|lon)\b/g, "$1"],
+  [/^(?:wgs ?-?84|etrs ?89|euref-fin):? /, ""],
   [word("deg|degrees?|astetta"), "°"],
   [word("min|minutes?|minuuttia"), "'"],
   [word("sec|seconds?|sekuntia"), '"'],

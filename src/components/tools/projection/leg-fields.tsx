@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState, type Ref } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { MIXED_KEYBOARD } from "@/src/components/tools/coordinate-field";
 import { readingNote } from "@/src/components/tools/reading-note";
 import { useIsNarrow } from "@/src/components/tools/use-is-narrow";
@@ -13,6 +13,7 @@ import { nearestCompassPoint } from "@/src/lib/projection/compass-points";
 import { shortNumber } from "@/src/lib/projection/describe-leg";
 import { isSameLeg, settleLeg, type LegText } from "@/src/lib/projection/leg-text";
 import type { Leg } from "@/src/lib/projection/read-leg";
+import { announce } from "@/src/services/announce";
 import { haptics } from "@/src/services/haptics";
 import { space } from "@/src/theme/tokens";
 
@@ -31,6 +32,7 @@ interface LegFieldsProps {
   /** Set when there are several legs. */
   number?: number;
   onChange(leg: LegText): void;
+  bearingRef: Ref<TextInput>;
 }
 
 function bearingNote({ bearing, text }: Leg) {
@@ -44,7 +46,7 @@ function distanceNote({ distance, text }: Leg) {
   return distance.isPlainNumber ? {} : { hint: `Comes to ${shortNumber(distance.value)} ${text.unit}` };
 }
 
-export function LegFields({ typed, leg, number, onChange }: LegFieldsProps) {
+export function LegFields({ typed, leg, number, onChange, bearingRef }: LegFieldsProps) {
   const [focused, setFocused] = useState<Name>();
   const isNarrow = useIsNarrow();
   const isLong = Math.max(leg.text.bearing.length, leg.text.distance.length) > LONGEST_SIDE_BY_SIDE;
@@ -67,7 +69,11 @@ export function LegFields({ typed, leg, number, onChange }: LegFieldsProps) {
         setFocused(undefined);
         if (!isSameLeg(typed, leg.text)) onChange(leg.text);
       },
-      onStep: (direction: 1 | -1) => onChange({ ...leg.text, [name]: stepped(leg, direction) }),
+      onStep(direction: 1 | -1) {
+        const text = stepped(leg, direction);
+        onChange({ ...leg.text, [name]: text });
+        announce(name === "bearing" ? `${text}°` : `${text} ${leg.text.unit}`);
+      },
     };
   };
 
@@ -77,6 +83,7 @@ export function LegFields({ typed, leg, number, onChange }: LegFieldsProps) {
         <SteppedField
           {...propsOf("bearing", "Bearing", steppedBearing)}
           {...bearingNote(leg)}
+          ref={bearingRef}
           placeholder="45 or NE"
           stepLabels={["Turn left", "Turn right"]}
         />

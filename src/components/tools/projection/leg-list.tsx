@@ -37,7 +37,7 @@ export function LegList({ legs, active, stretches, ...actions }: LegListProps) {
         <Row
           testID="leg-totals"
           icon="home-outline"
-          title={`Total ${formatDistance(totals.totalM)}`}
+          title={`${stretches.length < legs.length ? "So far" : "Total"} ${formatDistance(totals.totalM)}`}
           detail={
             totals.home.distanceM < 0.5
               ? "Back at the start"

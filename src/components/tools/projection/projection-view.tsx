@@ -1,4 +1,5 @@
 import { useRef } from "react";
+import type { TextInput } from "react-native";
 import { CoordinateField } from "@/src/components/tools/coordinate-field";
 import { LetterFields } from "@/src/components/tools/letter-fields";
 import { ToolPage, type ToolPageHandle } from "@/src/components/tools/tool-page";
@@ -19,6 +20,7 @@ export function ProjectionView() {
   const projection = readProjection(stored);
   const { legs, leg, solution } = workOut(projection);
   const page = useRef<ToolPageHandle>(null);
+  const bearingField = useRef<TextInput>(null);
   return (
     <ToolPage ref={page} tool={tool} example={EXAMPLE}>
       <CoordinateField label="Start" value={tool.inputs.from} onChangeText={(from) => tool.set({ from })} />
@@ -28,6 +30,7 @@ export function ProjectionView() {
         leg={leg}
         number={legs.length > 1 ? active + 1 : undefined}
         onChange={stored.edit}
+        bearingRef={bearingField}
       />
       <LetterFields letters={solution.letters} values={tool.letters} onChange={tool.setLetter} />
       <ProjectionAnswer projection={projection} onUseModel={(model) => tool.set({ model })} />
@@ -38,6 +41,7 @@ export function ProjectionView() {
           kind="outline"
           onPress={() => {
             addLeg();
+            bearingField.current?.focus();
             page.current?.scrollToTop();
           }}
         />

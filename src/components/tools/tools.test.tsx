@@ -1,0 +1,100 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { selectionAsync } from "expo-haptics";
+import { openURL } from "expo-linking";
+import { Platform } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { StackNavigator } from "@/app/stack-navigator";
+import { AppFrame } from "@/src/components/providers/app-frame";
+import { storedInputs, storeInputs } from "@/src/features/tools/tools.store";
+import { navigationRef } from "@/src/navigation/routes";
+import { loadRecords } from "@/src/services/storage/records";
+import { CoordinateText } from "./coordinate-text";
+
+jest.mock("@/app/tab-navigator", () => ({ TabNavigator: () => null }));
+jest.mock("@/src/services/location/position", () => ({ usePosition: () => undefined }));
+jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock("expo-linking", () => ({ createURL: () => "app://", openURL: jest.fn(async () => {}) }));
+jest.mock("react-native-reanimated", () => ({
+  ...jest.requireActual("react-native-reanimated"),
+  __esModule: true,
+  useReducedMotion: () => true,
+}));
+
+const TAMPERE = "N 61° 29.850 E 023° 45.600";
+const field = (name) => screen.getByLabelText(name);
+const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+async function showApp(extra = null) {
+  await loadRecords();
+  await act(async () => {
+    storeInputs("projection", {});
+  });
+  render(
+    <AppFrame onReady={() => {}}>
+      <StackNavigator />
+      {extra}
+    </AppFrame>,
+  );
+  await act(async () => {});
+}
+
+async function openProjection(params) {
+  await showApp();
+  await act(async () => navigationRef.navigate("tools/projection", params));
+}
+
+const dragBy = (absoluteX, absoluteY, state) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId("projection-drag"), [
+      { state: State.BEGAN, absoluteX: 0, absoluteY: 0 },
+      { state: State.ACTIVE, absoluteX, absoluteY },
+      { absoluteX, absoluteY },
+      { state, absoluteX, absoluteY },
+    ]),
+  );
+
+test("a pasted phrase fills both fields, and the target opens in the maps app", async () => {
+  await openProjection({ from: TAMPERE });
+  fireEvent(field("Bearing"), "focus");
+  fireEvent.changeText(field("Bearing"), "187,44 m at 30,73°");
+  expect([field("Bearing").props.value, field("Distance").props.value]).toEqual(["30,73", "187,44"]);
+  press("Open in Maps");
+  const scheme = Platform.OS === "ios" ? "maps:?ll=" : "geo:";
+  expect(openURL).toHaveBeenCalledWith(expect.stringContaining(`${scheme}61.498949,23.761805`));
+});
+
+test("a drag ticks and can be undone, and one that the system cancels changes nothing", async () => {
+  await openProjection({ from: TAMPERE, bearing: "N", distance: "100" });
+  await dragBy(0, 2000, State.CANCELLED);
+  expect(storedInputs("projection")).toMatchObject({ bearing: "N", distance: "100" });
+
+  selectionAsync.mockClear();
+  await dragBy(0, 2000, State.END);
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
+  expect(storedInputs("projection")).toMatchObject({ bearing: "180", distance: "125" });
+  press("Undo drag");
+  expect(storedInputs("projection")).toMatchObject({ bearing: "N", distance: "100" });
+});
+
+test("a link resets what it does not name, and an unknown unit is not taken for metres", async () => {
+  await openProjection({ from: TAMPERE, bearing: "A", distance: "100", a: "45", utm_source: "x" });
+  expect(storedInputs("projection")).toEqual({ from: TAMPERE, bearing: "A", distance: "100", A: "45" });
+
+  await act(async () => navigationRef.navigate("tools/projection", { distance: "100", unit: "yd" }));
+  expect(field("Start").props.value).toBe("");
+  expect(screen.getByText("Use m, km, ft or mi")).toBeTruthy();
+  press("Undo");
+  expect(field("Start").props.value).toBe(TAMPERE);
+});
+
+test("a coordinate in a text opens the result panel, and can be sent to a tool", async () => {
+  const onLeave = jest.fn();
+  await showApp(<CoordinateText text={`Walk 20 m to ${TAMPERE}.`} onLeave={onLeave} />);
+  fireEvent.press(screen.getByRole("link", { name: TAMPERE }));
+  expect(screen.getByText("61.497500, 23.760000")).toBeTruthy();
+  press("Send to");
+  await act(async () => press(/Waypoint projection/));
+  expect(onLeave).toHaveBeenCalledTimes(1);
+  expect(field("Start").props.value).toBe("61.4975, 23.76");
+});
