@@ -24,7 +24,7 @@ const tools = [
   {
     id: "projection",
     title: "Waypoint projection",
-    summary: "From a start, a bearing and a distance",
+    summary: "Go a distance along a bearing",
     coordinateParam: "from",
     picture: () => require("@/src/components/tools/projection/projection-thumbnail").ProjectionThumbnail,
     screen: () => require("@/app/tools/projection").default,

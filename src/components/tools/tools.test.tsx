@@ -5,6 +5,8 @@ import { Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { StackNavigator } from "@/app/stack-navigator";
+// Loaded here, so that compiling it does not count towards the first test.
+import "@/app/tools/projection";
 import { AppFrame } from "@/src/components/providers/app-frame";
 import { storedInputs, storeInputs } from "@/src/features/tools/tools.store";
 import { navigationRef } from "@/src/navigation/routes";

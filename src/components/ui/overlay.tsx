@@ -53,7 +53,7 @@ function Layer({ label, onDismiss, onTop, children }: OverlayProps & { onTop: bo
     <View
       ref={layer}
       role="dialog"
-      aria-modal
+      aria-modal={onTop}
       aria-label={label}
       tabIndex={-1}
       onAccessibilityEscape={onDismiss}

@@ -130,6 +130,9 @@ export function PlotPicture({ frame, scene, isHeld }: { frame: PlotFrame; scene:
       {scene.rings.map((radius, index) => (
         <Ring key={index} radius={radius} />
       ))}
+      {!!circle && (
+        <Path testID="plot-circle" d={circle} fill="none" stroke={colors.accent} strokeWidth={3} />
+      )}
       {captions(true)}
       {!!wedge && <Path d={wedge} fill={wash(colors.accent, 0.08)} />}
       {!!arc && <Path d={arc} fill="none" stroke={colors.accent} strokeWidth={1.5} />}
@@ -140,9 +143,6 @@ export function PlotPicture({ frame, scene, isHeld }: { frame: PlotFrame; scene:
       {scene.stops.map((stop, index) => (
         <Stop key={index} {...stop} />
       ))}
-      {!!circle && (
-        <Path testID="plot-circle" d={circle} fill="none" stroke={colors.accent} strokeWidth={3} />
-      )}
       {!!ray && (
         <Path
           testID="plot-ray"
