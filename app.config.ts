@@ -46,6 +46,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
+    // Saves hold the trail that was walked, and personal data stays on the device.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/brand/adaptive-icon.png",
       monochromeImage: "./assets/brand/adaptive-icon.png",
@@ -66,6 +68,8 @@ const config: ExpoConfig = {
       },
     ],
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",

@@ -12,7 +12,7 @@ export const ENTRY_TITLES: Record<JournalEntry["kind"], string> = {
   error: "Script error",
 };
 
-export function journalAsText(cartridgeName: string, journal: readonly JournalEntry[]): string {
+function journalAsText(cartridgeName: string, journal: readonly JournalEntry[]): string {
   const entries = journal.map(({ at, kind, text, media }) =>
     [`${format(at, "yyyy-MM-dd HH:mm")}  ${ENTRY_TITLES[kind]}`, media !== undefined && "[picture]", text]
       .filter(Boolean)
