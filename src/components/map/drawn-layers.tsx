@@ -131,7 +131,7 @@ interface DrawnPinProps {
 
 // An image, not a button: pins crowd each other, so the map decides which one a tap meant.
 const DrawnPin = memo(function DrawnPin({ pin, sheet, name, fontSize, zIndex }: DrawnPinProps) {
-  const box = useMemo(() => figureBox(pin.shape), [pin]);
+  const box = figureBox(pin.shape);
   const tip = { x: Math.round(pin.at.x) - sheet.bounds.left, y: Math.round(pin.at.y) - sheet.bounds.top };
   return (
     <View accessible role="img" aria-label={name} style={[styleOfBox(shifted(box, tip)), { zIndex }]}>

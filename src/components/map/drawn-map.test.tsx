@@ -114,6 +114,13 @@ it("points to a chosen zone only while it is off the screen", async () => {
   expect(screen.queryByLabelText(/off the map/)).toBeNull();
 });
 
+it("points to a far start point until there is a zone", () => {
+  const { update } = showMap({ start: at(0, 120_000) });
+  expect(screen.getByLabelText("Start, 120 km, off the map")).toBeOnTheScreen();
+  update({ zones: [oak] });
+  expect(screen.queryByLabelText(/off the map/)).toBeNull();
+});
+
 it("tells how good the fix is, and when it has grown old", async () => {
   const { update } = showMap({ position: undefined });
   expect(screen.getByText("Waiting for GPS")).toBeOnTheScreen();

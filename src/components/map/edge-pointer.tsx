@@ -22,7 +22,7 @@ interface EdgePointerProps {
   distanceM: number | undefined;
 }
 
-/** Shows the way to the chosen marker while it is off the screen. */
+/** Shows the way to a marker while it is off the screen. */
 export function EdgePointer({ camera, frame, marker, distanceM }: EdgePointerProps) {
   const styles = useStyles();
   const colors = useColors();

@@ -3,6 +3,7 @@ import { type Box, sizeOf } from "@/src/lib/geo/map-plane";
 import type { Frame } from "@/src/lib/geo/map-sheet";
 import type { ZoneStyle } from "@/src/lib/wherigo/zone-style";
 import type { Palette } from "@/src/theme/palette";
+import { systemTextScale } from "@/src/theme/tokens";
 
 /** Ink reads best in sunlight; a zone takes the accent as the player comes into its range. */
 export const ZONE_TONES: Record<ZoneStyle["state"], keyof Palette> = {
@@ -40,7 +41,8 @@ const inset = (box: Box, by: Box): Box => ({
   bottom: Math.max(LEAST_REACH_PX, box.bottom - by.bottom),
 });
 
-export const clearOfControls = (uncovered: Box): Box => inset(uncovered, EDGES);
+export const clearOfControls = (uncovered: Box): Box =>
+  inset(uncovered, { ...EDGES, top: EDGES.top * systemTextScale() });
 
 /** The sheet is raised for reading, and the map is only a strip above it. */
 export const isSliver = ({ uncovered }: Frame): boolean => sizeOf(uncovered).height < SLIVER_PX;

@@ -45,8 +45,11 @@ interface PinFigureProps {
   fontSize: number;
 }
 
-/** A marker's pin and label, as both maps show it. */
-export const PinFigure = memo(function PinFigure({ pin, within, fontSize }: PinFigureProps) {
+/** Equal for pins that look the same, wherever they stand. */
+export const lookOf = ({ id, name, symbol, chosen, zone, shape }: Pin, fontSize: number): string =>
+  [id, name, symbol, chosen, zone?.open, shape.lean, shape.label?.side, fontSize].join();
+
+function Figure({ pin, within, fontSize }: PinFigureProps) {
   const { shape, symbol, chosen, name } = pin;
   const colors = useColors();
   const styles = useStyles();
@@ -63,7 +66,7 @@ export const PinFigure = memo(function PinFigure({ pin, within, fontSize }: PinF
   return (
     <>
       <Svg {...sizeOf(box)} viewBox={viewBoxOf(box)} style={placed(box)}>
-        {chosen && <Circle cx={head.x} cy={head.y} r={RADIUS + 8} fill={wash(colors.accent, 0.28)} />}
+        {chosen && <Circle cx={head.x} cy={head.y} r={RADIUS + 5} fill={wash(colors.accent, 0.28)} />}
         {isDot ? (
           <Circle r={isPlainDot ? DOT_PX / 3 : DOT_PX / 2} {...body} strokeWidth={1.5} />
         ) : (
@@ -103,7 +106,10 @@ export const PinFigure = memo(function PinFigure({ pin, within, fontSize }: PinF
       )}
     </>
   );
-});
+}
+
+/** A marker's pin and label, as both maps show it. A new layout repaints only those that it changes. */
+export const PinFigure = memo(Figure, (a, b) => lookOf(a.pin, a.fontSize) === lookOf(b.pin, b.fontSize));
 
 const useStyles = stylesFor((colors) => ({
   labelRoom: { pointerEvents: "none" },

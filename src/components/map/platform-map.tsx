@@ -9,7 +9,8 @@ import { cameraOf, regionOf } from "@/src/lib/geo/map-region";
 import { zoneStyle } from "@/src/lib/wherigo/zone-style";
 import { useScheme } from "@/src/theme/look";
 import type { BaseMapProps } from "./map.types";
-import { lookOf, PinMarker, PlayerMarker, WalkShapes, ZoneShape } from "./platform-shapes";
+import { lookOf } from "./pin-figure";
+import { PinMarker, PlayerMarker, WalkShapes, ZoneShape } from "./platform-shapes";
 
 const MOVE_MS = 320;
 
@@ -81,7 +82,8 @@ function TiledMap(props: BaseMapProps) {
         <WalkShapes trail={trail} position={position} stale={stale} destination={destination} />
         {pins.map((pin) => (
           <PinMarker
-            key={lookOf(pin)}
+            // Android paints a marker's view into a picture, so one that looks different must be new.
+            key={lookOf(pin, fontSize)}
             pin={pin}
             name={spokenName(pin, pin.zone && ranges.get(pin.zone.id))}
             fontSize={fontSize}

@@ -95,10 +95,6 @@ export function WalkShapes(props: Pick<BaseMapProps, "trail" | "position" | "sta
   );
 }
 
-/** Android paints a marker's view into a picture, so a marker that looks different needs a new key. */
-export const lookOf = ({ id, name, symbol, chosen, zone, shape }: Pin): string =>
-  [id, name, symbol, chosen, zone?.open, shape.lean, shape.label?.side].join();
-
 type PinMarkerProps = Pick<BaseMapProps, "fontSize" | "onTap"> & { pin: Pin; name: string };
 
 export const PinMarker = memo(function PinMarker({ pin, name, fontSize, onTap }: PinMarkerProps) {

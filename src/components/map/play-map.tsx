@@ -77,6 +77,8 @@ function SizedMap(props: PlayMapProps & Size) {
   );
 
   const chosen = markers.find((marker) => marker.chosen);
+  // With no zone yet, the way that matters is the way to the start.
+  const goal = chosen ?? (zones.length === 0 ? markers.find(({ id }) => id === "start") : undefined);
   const range = chosen?.zone && ranges.get(chosen.zone.id);
   const BaseMap = tiled ? PlatformMap : DrawnMap;
 
@@ -96,12 +98,12 @@ function SizedMap(props: PlayMapProps & Size) {
         destination={range?.inside ? undefined : chosen?.place}
         onTap={onTap}
       />
-      {chosen && !isSliver(frame) && (
+      {goal && !isSliver(frame) && (
         <EdgePointer
           camera={camera}
           frame={frame}
-          marker={chosen}
-          distanceM={position && (range ?? courseBetween(position, chosen.place)).distanceM}
+          marker={goal}
+          distanceM={position && (range ?? courseBetween(position, goal.place)).distanceM}
         />
       )}
       <View style={styles.topRow}>

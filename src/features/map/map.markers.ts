@@ -1,10 +1,11 @@
 import type { Coordinate } from "@/src/lib/geo/coordinate";
-import { ringHolds, ringOnSheet, spanOf } from "@/src/lib/geo/map-paths";
+import { spanOf } from "@/src/lib/geo/map-paths";
 import { layOutPins, pinAt, type PinRequest, type PinShape } from "@/src/lib/geo/map-pins";
 import { type Box, holds, project } from "@/src/lib/geo/map-plane";
 import type { Sheet } from "@/src/lib/geo/map-sheet";
 import type { Target } from "@/src/lib/geo/map-steering";
 import type { ObjectId, ObjectView, ZoneRange, ZoneView } from "@/src/lib/wherigo/game.types";
+import { courseToOutline, outlineOf, viewpointAt } from "@/src/lib/wherigo/outline";
 import { zoneCheck, zoneStyle } from "@/src/lib/wherigo/zone-style";
 
 export interface Marker {
@@ -93,12 +94,12 @@ export function markerAt(
   pins: readonly Pin[],
   markers: readonly Marker[],
 ): Marker | undefined {
-  const point = project(sheet, place);
+  const viewpoint = viewpointAt(place);
   const spanM = ({ zone }: Marker) => spanOf(zone?.points ?? []);
   return (
-    pinAt(pins, point) ??
+    pinAt(pins, project(sheet, place)) ??
     markers
-      .filter(({ zone }) => zone && ringHolds(ringOnSheet(sheet, zone.points), point))
+      .filter(({ zone }) => zone && courseToOutline(viewpoint, outlineOf(zone.points)).distanceM === 0)
       .sort((a, b) => Number(b.zone?.open) - Number(a.zone?.open) || spanM(a) - spanM(b))[0]
   );
 }

@@ -25,7 +25,7 @@ const ALWAYS_NEARBY_M = 150;
 export const WALKING_METRES_PER_PX = 0.5;
 const CLOSEST_METRES_PER_PX = 0.15;
 const SLACK = 1.1;
-const MOST_SLACK = 2.4;
+const MOST_SLACK = 1.8;
 
 const distanceTo = (from: Coordinate, { place }: Spot) => courseBetween(from, place).distanceM;
 

@@ -105,12 +105,3 @@ export function gridPath(sheet: Sheet): string {
     path += `M${left} ${Math.round(y) + 0.5}H${right}`;
   return path;
 }
-
-/** By the even-odd rule. */
-export function ringHolds(ring: readonly Point[], { x, y }: Point): boolean {
-  const depth: Side = (point) => point.y - y;
-  return ring.reduce((inside, point, index) => {
-    const before = ring.at(index - 1) ?? point;
-    return depth(before) < 0 !== depth(point) < 0 && crossing(before, point, depth).x > x ? !inside : inside;
-  }, false);
-}

@@ -1,7 +1,6 @@
 import {
   type Box,
   boxAround,
-  encloses,
   grown,
   holds,
   joined,
@@ -110,9 +109,13 @@ function labelChoices(shape: PinShape, name: string, fontSize: number): NonNulla
   ];
 }
 
+const overhang = (box: Box, sight: Box) =>
+  Math.max(0, sight.left - box.left, box.right - sight.right) +
+  Math.max(0, sight.top - box.top, box.bottom - sight.bottom);
+
 /**
  * Gives each request a pin and a label where they cover no other; earlier requests choose first. A label keeps
- * inside `sight` if it can.
+ * inside `sight` as far as it can.
  */
 export function layOutPins<Request extends PinRequest>(
   requests: readonly Request[],
@@ -138,7 +141,9 @@ export function layOutPins<Request extends PinRequest>(
   for (const { at, name, shape } of pins) {
     if (name.trim() === "") continue;
     const free = labelChoices(shape, name, fontSize).filter(({ box }) => room.isFree(shifted(box, at)));
-    shape.label = free.find(({ box }) => encloses(sight, shifted(box, at))) ?? free[0];
+    shape.label = free.sort(
+      (a, b) => overhang(shifted(a.box, at), sight) - overhang(shifted(b.box, at), sight),
+    )[0];
     if (shape.label) room.take(grown(shifted(shape.label.box, at), 1));
   }
   return pins;
@@ -149,7 +154,7 @@ export function figureBox(shape: PinShape): Box {
   const tip = boxAround(ORIGIN, DOT_PX + 4);
   if (shape.lean === undefined) return tip;
   const { x, y } = headOf(shape);
-  return joined(tip, boxAround({ x: Math.round(x), y: Math.round(y) }, PIN_HEAD_PX + 16));
+  return joined(tip, boxAround({ x: Math.round(x), y: Math.round(y) }, PIN_HEAD_PX + 10));
 }
 
 /** The pin that a finger at `point` meant: the nearest within its reach, or the one whose label it is on. */
