@@ -9,6 +9,17 @@ jest.mock("@/src/services/location/heading", () => ({ useHeading: () => undefine
 const oak = zoneAt(1, "Old Oak", 50, 0);
 const gesture = (id, events) => act(() => fireGestureHandler(getByGestureTestId(id), events));
 const tap = (x, y) => gesture("map-tap", [{ x, y }]);
+const drag = (...steps) =>
+  gesture(
+    "map-pan",
+    steps.map((translationX) => ({
+      translationX,
+      translationY: 0,
+      velocityX: 0,
+      velocityY: 0,
+      numberOfPointers: 1,
+    })),
+  );
 const outline = () => screen.getByTestId("zone-1", { includeHiddenElements: true }).props;
 const playerOnScreen = () => {
   const { transform } = screen.getByLabelText("Your position").props.style.at(-1);
@@ -64,14 +75,7 @@ it("runs its gestures on the JavaScript thread, where the geometry lives", () =>
 
 it("stops following at a pan, and glides back on Recentre", async () => {
   const { update } = showMap({ zones: [oak] });
-  const step = (translationX) => ({
-    translationX,
-    translationY: 0,
-    velocityX: 0,
-    velocityY: 0,
-    numberOfPointers: 1,
-  });
-  gesture("map-pan", [0, 0, 40, 80, 80].map(step));
+  drag(0, 0, 40, 80, 80);
   expect(playerOnScreen()).toEqual([280, 300]);
   update({ position: fixAt(0, 20) });
   expect(playerOnScreen()[1]).toBeLessThan(290);
@@ -86,6 +90,7 @@ it("zooms by a pinch round the player without losing them", () => {
     "map-pinch",
     [1, 1, 2, 4, 4].map((scale) => ({ scale, focalX: 220, focalY: 310 })),
   );
+  drag(0, 0, 15, 15);
   expect(screen.getByLabelText("North is up. Scale bar: 10 m")).toBeOnTheScreen();
   expect(screen.getByLabelText("Recentre (following you)")).toBeOnTheScreen();
 });

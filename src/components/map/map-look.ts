@@ -30,7 +30,7 @@ export const ACCURACY = { fillOpacity: 0.1, lineOpacity: 0.45 } as const;
 const EDGES = { left: 4, top: 48, right: 60, bottom: 20 };
 /** A pin stands above its place. */
 const PIN_ROOM = { left: 24, top: 44, right: 16, bottom: 8 };
-const LEAST_REACH_PX = 32;
+const LEAST_REACH_PX = 52;
 const SLIVER_PX = 150;
 const USUAL_UNCOVERED_SHARE = 0.6;
 
@@ -50,10 +50,8 @@ export const isSliver = ({ uncovered }: Frame): boolean => sizeOf(uncovered).hei
 /** A sliver is framed as if it were taller, or each look at an item would zoom the map far out. */
 export function roomForPins(frame: Frame): Box {
   const half = sizeOf(frame.whole).height * USUAL_UNCOVERED_SHARE * 0.5;
-  return inset(
-    clearOfControls(isSliver(frame) ? { ...frame.uncovered, top: -half, bottom: half } : frame.uncovered),
-    PIN_ROOM,
-  );
+  const uncovered = isSliver(frame) ? { ...frame.uncovered, top: -half, bottom: half } : frame.uncovered;
+  return inset(inset(uncovered, EDGES), PIN_ROOM);
 }
 
 /** Lays a view over a box of its parent. */

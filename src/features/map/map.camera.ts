@@ -52,6 +52,8 @@ const GLIDE_MS = 320;
 const GLIDE_PX = { least: 12, most: 3000 };
 /** Zooming this near the player keeps following. */
 const FOLLOW_ZOOM_PX = 72;
+/** Two fingers never leave the glass together, and the last one is not panning. */
+const AFTER_PINCH_MS = 250;
 const SAME_VIEW = { px: 24, scale: 1.15 };
 
 const scaleRatio = (a: Camera, b: Camera) =>
@@ -62,6 +64,7 @@ export function createMapCamera(firstStage: Stage): MapCamera {
   let glideFrame: number | undefined;
   let inHand = false;
   let sheetIsDue = false;
+  let pinchedAt = -Infinity;
   const first = startSteering(stage);
   const store = createStore<CameraState>(() => ({
     ...first,
@@ -112,11 +115,13 @@ export function createMapCamera(firstStage: Stage): MapCamera {
     },
 
     drag(by) {
+      if (store.getState().following && Date.now() - pinchedAt < AFTER_PINCH_MS) return;
       inHand = true;
       lookAt(dragged(store.getState().shown, by));
     },
 
     pinch(factor, about) {
+      pinchedAt = Date.now();
       inHand = true;
       const state = store.getState();
       const following = state.following && Math.hypot(about.x, about.y) <= FOLLOW_ZOOM_PX;

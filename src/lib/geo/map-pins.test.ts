@@ -48,6 +48,11 @@ it("moves a label that would run off the screen, and gives a long name two lines
   expect(encloses(sight, labelBox(pin))).toBe(true);
 });
 
+it("keeps a label from under the player", () => {
+  const [pin] = layOutPins([request(0, 50)], 14, sight);
+  expect(pin.shape.label.side).toBe("right");
+});
+
 it("gives a tap to the nearest pin within a thumb's reach, or to the label under it", () => {
   const pins = layOutPins([request(0, 0, "A long enough name"), request(30, 0)], 14, sight);
   expect(pinAt(pins, { x: 12, y: -27 })).toBe(pins[0]);

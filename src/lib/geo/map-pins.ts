@@ -109,13 +109,18 @@ function labelChoices(shape: PinShape, name: string, fontSize: number): NonNulla
   ];
 }
 
-const overhang = (box: Box, sight: Box) =>
+/** While the map follows, the player stands at the origin. */
+const PLAYER_ROOM = boxAround(ORIGIN, 2 * TIP_CLEARANCE_PX - 2);
+const UNDER_PLAYER_COST_PX = 40;
+
+const costOf = (box: Box, sight: Box) =>
   Math.max(0, sight.left - box.left, box.right - sight.right) +
-  Math.max(0, sight.top - box.top, box.bottom - sight.bottom);
+  Math.max(0, sight.top - box.top, box.bottom - sight.bottom) +
+  (overlaps(box, PLAYER_ROOM) ? UNDER_PLAYER_COST_PX : 0);
 
 /**
  * Gives each request a pin and a label where they cover no other; earlier requests choose first. A label keeps
- * inside `sight` as far as it can.
+ * inside `sight` and off the player as far as it can.
  */
 export function layOutPins<Request extends PinRequest>(
   requests: readonly Request[],
@@ -142,7 +147,7 @@ export function layOutPins<Request extends PinRequest>(
     if (name.trim() === "") continue;
     const free = labelChoices(shape, name, fontSize).filter(({ box }) => room.isFree(shifted(box, at)));
     shape.label = free.sort(
-      (a, b) => overhang(shifted(a.box, at), sight) - overhang(shifted(b.box, at), sight),
+      (a, b) => costOf(shifted(a.box, at), sight) - costOf(shifted(b.box, at), sight),
     )[0];
     if (shape.label) room.take(grown(shifted(shape.label.box, at), 1));
   }

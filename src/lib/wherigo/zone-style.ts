@@ -47,8 +47,8 @@ export function zoneStyle(zone: Zone, range: ZoneRange | undefined): ZoneStyle {
   const { words, fillOpacity } = LOOKS[state];
   return {
     state,
-    // In tenths, so that a step too small to see redraws nothing.
-    borderWidth: Math.round((THINNEST + (THICKEST - THINNEST) * (share ?? 0)) * 10) / 10,
+    // In quarters, so that a step too small to see redraws nothing.
+    borderWidth: Math.round((THINNEST + (THICKEST - THINNEST) * (share ?? 0)) * 4) / 4,
     dashed: state === "distant",
     fillOpacity,
     check,
