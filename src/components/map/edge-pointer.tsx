@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { AppText } from "@/src/components/ui/app-text";
 import type { MapCamera } from "@/src/features/map/map.camera";
 import type { Marker } from "@/src/features/map/map.markers";
 import { formatDistance } from "@/src/lib/geo/format";
@@ -10,6 +9,7 @@ import { type Frame, screenPointOf } from "@/src/lib/geo/map-sheet";
 import { stylesFor, useColors } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
 import { clearOfControls, styleOfBox } from "./map-look";
+import { MapText } from "./map-text";
 
 /** How far the buttons rise above the sheet, with room for a pointer beside them. */
 const BUTTONS_REACH_PX = 250;
@@ -58,13 +58,13 @@ export function EdgePointer({ camera, frame, marker, distanceM }: EdgePointerPro
             </Svg>
           </View>
           <View style={styles.words}>
-            <AppText variant="meta" tone="onFill" numberOfLines={1}>
+            <MapText size={12} tone="onFill" numberOfLines={1}>
               {marker.name}
-            </AppText>
+            </MapText>
             {distance && (
-              <AppText variant="label" tone="onFill" tabular>
+              <MapText size={14} tone="onFill" tabular>
                 {distance}
-              </AppText>
+              </MapText>
             )}
           </View>
         </View>

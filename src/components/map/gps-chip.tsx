@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import { AppText } from "@/src/components/ui/app-text";
 import { Icon, type IconName } from "@/src/components/ui/icon";
 import { formatDistance } from "@/src/lib/geo/format";
 import type { PositionFix } from "@/src/services/location/location.types";
 import { stylesFor } from "@/src/theme/look";
 import type { Palette } from "@/src/theme/palette";
 import { corner, space } from "@/src/theme/tokens";
+import { MapText } from "./map-text";
 
 /** Worse than this, small zones are hit or missed by chance. */
 const WEAK_ACCURACY_M = 25;
@@ -39,9 +39,9 @@ export function GpsChip(props: GpsChipProps) {
   return (
     <View style={styles.chip}>
       <Icon name={icon} tone={tone} size={18} />
-      <AppText variant="label" tabular style={styles.text}>
+      <MapText size={14} tabular>
         {text}
-      </AppText>
+      </MapText>
     </View>
   );
 }
@@ -60,5 +60,4 @@ const useStyles = stylesFor((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  text: { flexShrink: 1 },
 }));

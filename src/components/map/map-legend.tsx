@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
-import { AppText } from "@/src/components/ui/app-text";
 import type { MapCamera } from "@/src/features/map/map.camera";
 import { scaleStepM } from "@/src/lib/geo/map-paths";
 import { stylesFor, useColors } from "@/src/theme/look";
 import { wash } from "@/src/theme/palette";
 import { corner, space } from "@/src/theme/tokens";
+import { MapText } from "./map-text";
 
 /** The north mark and the scale bar. */
 export function MapLegend({ camera }: { camera: MapCamera }) {
@@ -28,9 +28,7 @@ export function MapLegend({ camera }: { camera: MapCamera }) {
         />
       </Svg>
       <View>
-        <AppText variant="meta" style={styles.length}>
-          {length}
-        </AppText>
+        <MapText size={12}>{length}</MapText>
         <View testID="scale-bar" style={[styles.bar, { width: stepM / metresPerPx }]} />
       </View>
     </View>
@@ -47,6 +45,5 @@ const useStyles = stylesFor((colors) => ({
     borderRadius: corner.sm,
     backgroundColor: wash(colors.recessed, 0.85),
   },
-  length: { fontWeight: "600" },
   bar: { height: 7, borderWidth: 2, borderTopWidth: 0, borderColor: colors.text },
 }));

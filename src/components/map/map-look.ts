@@ -41,8 +41,11 @@ const inset = (box: Box, by: Box): Box => ({
   bottom: Math.max(LEAST_REACH_PX, box.bottom - by.bottom),
 });
 
+/** Any larger, and the words on a map hide the map. The sheet says the same at full size. */
+export const mapTextScale = (): number => Math.min(1.3, systemTextScale());
+
 export const clearOfControls = (uncovered: Box): Box =>
-  inset(uncovered, { ...EDGES, top: EDGES.top * systemTextScale() });
+  inset(uncovered, { ...EDGES, top: EDGES.top * mapTextScale() });
 
 /** The sheet is raised for reading, and the map is only a strip above it. */
 export const isSliver = ({ uncovered }: Frame): boolean => sizeOf(uncovered).height < SLIVER_PX;

@@ -39,7 +39,7 @@ interface PlayMapProps {
   bottomInset: number;
 }
 
-const LABEL_SIZE = { usual: 13, most: 22 };
+const LABEL_SIZE = { usual: 13, most: 20 };
 
 function SizedMap(props: PlayMapProps & Size) {
   const { zones, ranges, places, position, trail, start, chosenId, onChoose, onMapPress, practice } = props;

@@ -25,6 +25,8 @@ const ALWAYS_NEARBY_M = 150;
 export const WALKING_METRES_PER_PX = 0.5;
 const CLOSEST_METRES_PER_PX = 0.15;
 const SLACK = 1.1;
+/** After closing in, more is left, so that jitter does not push the map straight back out. */
+const CLOSING_SLACK = 1.3;
 const MOST_SLACK = 1.8;
 
 const distanceTo = (from: Coordinate, { place }: Spot) => courseBetween(from, place).distanceM;
@@ -54,8 +56,10 @@ export function scaleToSee(centre: Coordinate, spots: readonly Spot[], sight: Bo
 }
 
 /** Keeps the present scale while it serves, so that a walk does not set the map breathing. */
-export const steadyScale = (present: number, needed: number): number =>
-  present >= needed && present <= needed * MOST_SLACK ? present : limitScale(needed * SLACK);
+export function steadyScale(present: number, needed: number): number {
+  if (present < needed) return limitScale(needed * SLACK);
+  return present > needed * MOST_SLACK ? needed * CLOSING_SLACK : present;
+}
 
 /** The closest view with every spot inside `sight`. */
 export function cameraToFit(spots: readonly [Spot, ...Spot[]], sight: Box): Camera {

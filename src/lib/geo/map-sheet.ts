@@ -30,7 +30,7 @@ export interface Sheet extends Camera {
 }
 
 /** A point of the sheet shows at `point × stretch + offset`. */
-export interface Placement {
+interface Placement {
   offset: Point;
   stretch: number;
 }
@@ -64,7 +64,7 @@ export function placementOf(sheet: Sheet, camera: Camera): Placement {
   return { stretch, offset: { x: Math.round(-x * stretch), y: Math.round(-y * stretch) } };
 }
 
-export const toSheet = ({ offset, stretch }: Placement, { x, y }: Point): Point => ({
+const toSheet = ({ offset, stretch }: Placement, { x, y }: Point): Point => ({
   x: (x - offset.x) / stretch,
   y: (y - offset.y) / stretch,
 });

@@ -3,7 +3,7 @@ import * as Location from "expo-location";
 import { AppState, Platform } from "react-native";
 import { useHeading } from "./heading";
 import { useLocationAccess } from "./location-access";
-import { currentPosition, usePosition, watchPosition } from "./position";
+import { currentPosition, PositionError, usePosition, watchPosition } from "./position";
 
 jest.mock("expo-location", () => ({
   Accuracy: { BestForNavigation: 6 },
@@ -146,7 +146,8 @@ describe("positions", () => {
     Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
     const waiting = currentPosition().catch((error) => error);
     await settle(30_000);
-    expect(await waiting).toMatchObject({ name: "PositionError", reason: "unavailable" });
+    expect(await waiting).toBeInstanceOf(PositionError);
+    expect(await waiting).toMatchObject({ reason: "unavailable" });
 
     phone.status = phone.answer = "denied";
     await expect(currentPosition()).rejects.toMatchObject({ reason: "denied" });

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from "react";
 import { locationStatus, watchLocationAccess } from "./location-access";
 import type { Stop } from "./location.types";
 
-export interface SharedSensor<Reading> {
+interface SharedSensor<Reading> {
   /** A listener that joins a running sensor is given its latest reading first. */
   watch(listener: (reading: Reading) => void): Stop;
   latest(): Reading | undefined;
