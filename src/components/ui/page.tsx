@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET + space.lg,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     gap: space.sm,
