@@ -51,8 +51,11 @@ test.describe("with a real WordPress", () => {
     await expect(cards(page).first().locator("img")).toHaveAttribute("src", /stage-1/);
     await expect(cards(page).nth(1)).toContainText("A long walk");
     await expect(cards(page).nth(2)).toContainText("Sää & “kätköt”");
-    expect(pages).toEqual(["1"]);
     await expectAccessible(page);
+    await card(page, "A long walk").click();
+    await expect(article(page, "A long walk").getByRole("heading")).toBeVisible();
+    await button(page, "Back").click();
+    expect(pages).toEqual(["1"]);
 
     await scrollTo(page, "The first hide");
     expect(pages).toEqual(["1", "2", "3"]);

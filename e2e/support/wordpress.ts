@@ -7,7 +7,7 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { test as base, expect } from "./test";
 
-export type WordPress = { url: string; publish(title: string): Promise<unknown> };
+type WordPress = { url: string; publish(title: string): Promise<unknown> };
 
 const debianTree = "/usr/share/wordpress";
 const ownFile = (name: string) => join(__dirname, "wordpress", name);

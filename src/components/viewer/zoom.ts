@@ -1,7 +1,7 @@
 /** A picture's scale, and how far its centre is from the stage's. */
 export type Zoom = { scale: number; x: number; y: number };
 /** The stage's size, and the picture's width over its height once that is known. */
-export type Stage = { width: number; height: number; aspect?: number };
+type Stage = { width: number; height: number; aspect?: number };
 
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 5;

@@ -1,19 +1,19 @@
 import { mapInSlices } from "@/src/lib/in-slices";
 import type { Post } from "@/src/lib/wordpress/post.types";
 import { headlinesRequest, postsPerPage, postsRequest, type PostQuery } from "@/src/lib/wordpress/requests";
-import { download } from "@/src/services/network/download";
+import { download, type Fetcher } from "@/src/services/network/download";
 import { DownloadError } from "@/src/services/network/download-error";
 
 /* eslint-disable @typescript-eslint/no-require-imports -- the saved list must show without loading an HTML parser */
 const replyReader = (): typeof import("@/src/lib/wordpress/read-posts") =>
   require("@/src/lib/wordpress/read-posts");
-const sampleBlog = (): typeof import("./sample/sample-blog") => require("./sample/sample-blog");
+const sampleFetcher = (): Fetcher => require("./sample/sample-blog").fetchSample;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 async function request(blog: string, url: string, signal?: AbortSignal) {
   const { bytes, headers } = await download(url, {
     signal,
-    fetcher: blog ? undefined : sampleBlog().fetchSample,
+    fetcher: blog ? undefined : sampleFetcher(),
   });
   const { readReply, toPost } = replyReader();
   const reply = readReply(new TextDecoder().decode(bytes));

@@ -21,8 +21,9 @@ const postsIn = (data?: { pages: PostPage[] }) =>
 export function usePostList() {
   const blog = useBlogAddress();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const query = pagesQuery(blog);
-  const live = useInfiniteQuery({ ...query, enabled: useIsFocused() });
+  const live = useInfiniteQuery({ ...query, enabled: isFocused });
   const saved = postsOnShelf(useQuery(shelfQuery).data, blog);
   /** How far the reader has paged through saved posts, so that a returning connection does not cut the list. */
   const [savedDepth, setSavedDepth] = useState(0);
@@ -36,6 +37,8 @@ export function usePostList() {
   const posts = known.slice(0, depth);
 
   async function loadMore() {
+    // In a browser a covered list has no height, and so is always at its end.
+    if (!isFocused) return;
     let result = live;
     if (!isOffline && live.data) {
       while (result.hasNextPage && !result.isError && postsIn(result.data).length <= posts.length)
@@ -86,6 +89,7 @@ function useSettledQuery(typed: string) {
 export function usePostSearch(typed: string) {
   const blog = useBlogAddress();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const { query, isTooShort } = useSettledQuery(typed);
   const live = useInfiniteQuery({ ...pagesQuery(blog, query), enabled: !!query && isOnline });
   const isOffline = !isOnline || live.isError;
@@ -103,7 +107,7 @@ export function usePostSearch(typed: string) {
     isSearching: isOffline ? local.isPending : live.isPending,
     isLoadingMore: live.isFetchingNextPage,
     loadMore() {
-      if (!isOffline && live.hasNextPage) void live.fetchNextPage({ cancelRefetch: false });
+      if (isFocused && !isOffline && live.hasNextPage) void live.fetchNextPage({ cancelRefetch: false });
     },
   };
 }

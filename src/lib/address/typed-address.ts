@@ -1,5 +1,4 @@
-export type AddressReading =
-  { address: string; problem?: undefined } | { problem: string; address?: undefined };
+type AddressReading = { address: string; problem?: undefined } | { problem: string; address?: undefined };
 
 function readAddress(typed: string, tidy: (url: URL) => string): AddressReading {
   const text = typed.trim();

@@ -1,7 +1,7 @@
 import type { PostSummary } from "./post.types";
 import { postsPerPage } from "./requests";
 
-export const maxSavedPosts = 500;
+const maxSavedPosts = 500;
 
 const newestFirst = (a: PostSummary, b: PostSummary) =>
   a.publishedAt === b.publishedAt ? b.id - a.id : a.publishedAt < b.publishedAt ? 1 : -1;

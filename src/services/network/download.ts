@@ -1,6 +1,6 @@
 import { DownloadError } from "./download-error";
 
-export type DownloadOptions = {
+type DownloadOptions = {
   maxMegabytes?: number;
   /** For the whole transfer. `Infinity` lets a large file take its time, as long as bytes keep coming. */
   maxSeconds?: number;
@@ -11,7 +11,7 @@ export type DownloadOptions = {
   fetcher?: Fetcher;
 };
 
-export type Reply = { bytes: Uint8Array<ArrayBuffer>; headers: Headers };
+type Reply = { bytes: Uint8Array<ArrayBuffer>; headers: Headers };
 
 export type Fetcher = (
   url: string,
