@@ -96,6 +96,14 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-notifications", { icon: "./assets/brand/adaptive-icon.png", color: "#2563EB" }],
+    [
+      "expo-calendar",
+      {
+        calendarPermission:
+          "Souvenirs that you choose are added to your calendar, and can be opened there again.",
+        remindersPermission: false,
+      },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey }],
     [
       "expo-location",

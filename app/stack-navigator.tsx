@@ -29,6 +29,11 @@ export function StackNavigator() {
         options={{ headerTitle: () => null, animation: "fade_from_bottom" }}
       />
       <Stack.Screen
+        name="Souvenir"
+        getComponent={() => require("./souvenir").default}
+        options={{ title: "Souvenir" }}
+      />
+      <Stack.Screen
         name="Cartridge"
         getComponent={() => require("./cartridge").default}
         options={{ title: "Cartridge" }}

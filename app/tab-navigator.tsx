@@ -37,6 +37,11 @@ export function TabNavigator() {
         options={withIcon("newspaper", "newspaper-outline")}
       />
       <Tabs.Screen
+        name="Souvenirs"
+        getComponent={() => require("./tabs/souvenirs").default}
+        options={withIcon("ribbon", "ribbon-outline")}
+      />
+      <Tabs.Screen
         name="Cartridges"
         getComponent={() => require("./tabs/cartridges").default}
         options={withIcon("map", "map-outline")}

@@ -12,12 +12,14 @@ export const appLinks: LinkingOptions<StackRoutes> = {
       ...Object.fromEntries(TOOLS.map(({ id }) => [toolRoute(id), toolRoute(id)])),
       Search: "blog/search",
       Post: { path: "blog/post/:slug?", parse: { id: Number } },
+      Souvenir: "souvenirs/detail",
       Cartridge: "cartridges/:cartridgeId",
       Play: "cartridges/:cartridgeId/play",
       ToolsOverGame: "tools/over-game",
       Tabs: {
         screens: {
           Blog: "blog",
+          Souvenirs: "souvenirs",
           Cartridges: "cartridges",
           Tools: "tools",
           Settings: "settings",

@@ -4,6 +4,7 @@ import type { ToolRoutes } from "./tool-list";
 
 export type TabRoutes = {
   Blog: undefined;
+  Souvenirs: undefined;
   Cartridges: undefined;
   Tools: undefined;
   Settings: undefined;
@@ -14,6 +15,7 @@ export type StackRoutes = ToolRoutes & {
   Search: undefined;
   /** By its slug, or by its id from a notification. `anchor` is a place in it. */
   Post: { slug?: string; id?: number; anchor?: string } | undefined;
+  Souvenir: { uid: string } | undefined;
   Cartridge: { cartridgeId: string };
   Play: { cartridgeId: string };
   /** The tools hub above the play screen, so that Back returns to the game. */

@@ -16,6 +16,8 @@ export const parse = (html: string): ChildNode[] => parseDocument(html).children
 
 export const isElement = (node: ChildNode): node is Element => "attribs" in node;
 
+export const isInline = ({ name }: Element) => inline.has(name);
+
 export const isUnread = ({ name, attribs }: Element) =>
   unread.has(name) || (attribs.class !== undefined && unreadClass.test(attribs.class));
 
@@ -45,7 +47,7 @@ export function textOf(nodes: ChildNode[]): string {
     if (node === " ") text += node;
     else if (node.nodeType === 3) text += node.data;
     else if (isElement(node) && !isUnread(node)) {
-      if (!inline.has(node.name)) {
+      if (!isInline(node)) {
         text += " ";
         pending.push(" ");
       }

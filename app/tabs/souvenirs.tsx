@@ -1,0 +1,1 @@
+export { SouvenirsView as default } from "@/src/components/souvenirs/souvenirs-view";

@@ -1,0 +1,28 @@
+import * as v from "valibot";
+import { createPersistedStore } from "@/src/services/storage/persisted-store";
+
+const prefShape = v.object({
+  uid: v.string(),
+  hidden: v.boolean(),
+  addedToCalendarId: v.optional(v.string()),
+});
+export type SouvenirPref = v.InferOutput<typeof prefShape>;
+
+export const useSouvenirPrefs = createPersistedStore({
+  name: "souvenir-prefs",
+  subject: "souvenir choices",
+  version: 1,
+  fields: { prefs: v.array(prefShape) },
+  initial: { prefs: [] },
+});
+
+export const prefOf = (uid: string, { prefs } = useSouvenirPrefs.getState()) =>
+  prefs.find((pref) => pref.uid === uid);
+
+export function changePref(uid: string, change: Partial<Omit<SouvenirPref, "uid">>): void {
+  const pref = { uid, hidden: false, ...prefOf(uid), ...change };
+  useSouvenirPrefs.setState(({ prefs }) => {
+    const others = prefs.filter((other) => other.uid !== uid);
+    return { prefs: pref.hidden || pref.addedToCalendarId ? [...others, pref] : others };
+  });
+}
