@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
 import { View } from "react-native";
+import { SampleBanner } from "@/src/components/settings/sample-banner";
 import { AppText } from "@/src/components/ui/app-text";
 import { Banner } from "@/src/components/ui/banner";
 import { Button } from "@/src/components/ui/button";
@@ -30,13 +31,7 @@ export function BlogView() {
     void refresh();
   }
 
-  const sampleBanner = isSample ? (
-    <Banner
-      title="Sample content"
-      action={{ label: "Set up", onPress: () => navigation.navigate("Tabs", { screen: "Settings" }) }}
-      style={styles.inset}
-    />
-  ) : null;
+  const sampleBanner = isSample ? <SampleBanner style={styles.inset} /> : null;
 
   return (
     <TabPage

@@ -3,6 +3,7 @@ import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { SampleBanner } from "@/src/components/settings/sample-banner";
 import { Banner } from "@/src/components/ui/banner";
 import { Button } from "@/src/components/ui/button";
 import { EmptyState, Loading } from "@/src/components/ui/empty-state";
@@ -58,11 +59,7 @@ export function SouvenirsView() {
   const openSettings = () => navigation.navigate("Settings");
 
   const banner = isSample ? (
-    <Banner
-      title="Sample content"
-      action={{ label: "Set up", onPress: openSettings }}
-      style={styles.banner}
-    />
+    <SampleBanner style={styles.banner} />
   ) : shown && (isOffline || problem) ? (
     <Banner
       tone="warning"

@@ -1,0 +1,270 @@
+import { movablePhone } from "@/test/time-zone";
+import { dateRange } from "./date-range";
+import { readFeed } from "./read-feed";
+import { feedOf, spanOf } from "./testing/feeds";
+import { nextChange, soonestWithin, upcomingAt } from "./upcoming";
+import { writeEvent } from "./write-event";
+
+const moveTo = movablePhone();
+beforeEach(() => moveTo("Europe/Helsinki"));
+
+const NOW = Date.parse("2026-03-20T10:00:00Z");
+const read = (text: string) => readFeed(Buffer.from(text), NOW);
+const list = async (...events: string[][]) => upcomingAt(await read(feedOf(...events)), NOW);
+const starts = async (...events: string[][]) => (await list(...events)).map((event) => spanOf(event).start);
+const weekend = ["UID:w", "SUMMARY:Weekend", "DTSTART;VALUE=DATE:20260328", "DTEND;VALUE=DATE:20260330"];
+
+describe("a file", () => {
+  test.each([
+    ["", /empty/],
+    ["<!DOCTYPE html><html><body>Sign in</body></html>", /web page/],
+    ['{"error":true}', /not give an iCalendar/],
+    [feedOf(weekend).replace("END:VCALENDAR", ""), /cut off/],
+  ])("that is no whole calendar is refused: %#", (text, reason) =>
+    expect(read(text)).rejects.toThrow(reason),
+  );
+
+  test("with no events is an empty list", async () => expect(await list()).toEqual([]));
+
+  test("is read through a BOM, lower case, bare line feeds and a fold inside a letter", async () => {
+    const text =
+      "\xef\xbb\xbfbegin:vcalendar\nbegin:vevent\nsummary:K\xc3\n \xa4tk\xc3\xb6\\, 1\ndtstart:20260328\nend:vevent\nend:vcalendar";
+    expect(await readFeed(Buffer.from(text, "latin1"), NOW)).toMatchObject([
+      { title: "Kätkö, 1", clock: "date" },
+    ]);
+  });
+
+  test("keeps long folded text whole", async () => {
+    const [event] = await list([...weekend, `DESCRIPTION:${"ääää\r\n ".repeat(4000)}`]);
+    expect(event.description).toBe("ä".repeat(16_000));
+  });
+
+  test("loses only its bad events", async () => {
+    const events = await list(
+      ["UID:a", "DTSTART:Next year"],
+      ["UID:b", "DTSTART:20260231"],
+      [
+        "UID:c",
+        "SUMMARY:Bad rule",
+        "DTSTART:20260321",
+        "RRULE:FREQ=SOMETIMES",
+        "stray line",
+        "DURATION:long",
+      ],
+      [
+        "UID:d",
+        "BEGIN:VALARM",
+        "SUMMARY:Alarm",
+        "END:VALARM",
+        "SUMMARY;LANGUAGE=fi:Own title",
+        "DTSTART:20260322",
+      ],
+      ["UID:e", "SUMMARY:Off", "STATUS:CANCELLED", "DTSTART:20260322"],
+      weekend,
+    );
+    expect(events.map(({ title }) => title)).toEqual(["Bad rule", "Own title", "Weekend"]);
+  });
+});
+
+describe("the list", () => {
+  test.each(["Europe/Helsinki", "America/Los_Angeles", "Pacific/Kiritimati"])(
+    "keeps an all-day event to its days after a move to %s",
+    async (zone) => {
+      const feed = await read(feedOf(weekend));
+      moveTo(zone);
+      const [start, end] = [new Date(2026, 2, 28).getTime(), new Date(2026, 2, 30).getTime()];
+      expect(upcomingAt(feed, NOW).map(dateRange)).toEqual(["Sat 28 Mar – Sun 29 Mar 2026"]);
+      expect([start - 1, start, end - 1, end].map((now) => upcomingAt(feed, now)[0]?.ongoing)).toEqual([
+        false,
+        true,
+        true,
+        undefined,
+      ]);
+      expect([NOW, start].map((now) => nextChange(upcomingAt(feed, now)))).toEqual([start, end]);
+    },
+  );
+
+  test("moves a zoned time with the phone, and leaves a floating one", async () => {
+    const feed = await read(
+      feedOf(
+        ["UID:a", "DTSTART:20260401T180000"],
+        ["UID:b", "DTSTART;TZID=Europe/Helsinki:20260402T090000", "DURATION:PT2H"],
+      ),
+    );
+    moveTo("America/Los_Angeles");
+    expect(upcomingAt(feed, NOW).map(dateRange)).toEqual([
+      "Wed 1 Apr 2026, 18:00",
+      "Wed 1 Apr 2026, 23:00 – Thu 2 Apr 2026, 01:00",
+    ]);
+  });
+
+  test("holds a timed event at its end, a long one begun years ago, and a single one far ahead", async () => {
+    expect(
+      await starts(
+        ["UID:a", "DTSTART:20260320T090000Z", "DTEND:20260320T100000Z"],
+        ["UID:b", "DTSTART:20260320T090000Z", "DTEND:20260320T095959Z"],
+        ["UID:c", "DTSTART:20200101", "DURATION:P400W"],
+        ["UID:d", "DTSTART:20280229"],
+      ),
+    ).toEqual(["2020-01-01", "2026-03-20T09:00:00Z", "2028-02-29"]);
+  });
+
+  test("is cut to a size from its far end", async () => {
+    const feed = await read(feedOf(["UID:a", "DTSTART:20260320", "RRULE:FREQ=DAILY"], weekend));
+    const cut = soonestWithin(feed, 2000);
+    const kept = upcomingAt(cut.feed, NOW);
+    expect(JSON.stringify(cut.feed).length).toBeLessThanOrEqual(2000);
+    expect(kept.length).toBeGreaterThan(30);
+    expect(kept).toEqual(upcomingAt(feed, NOW).slice(0, kept.length));
+    expect([cut.isWhole, soonestWithin(feed, 100_000).isWhole]).toEqual([false, true]);
+  });
+});
+
+describe("a zone", () => {
+  test.each([
+    ["America/New_York:20260701T120000", "2026-07-01T16:00:00Z"],
+    ["FLE Standard Time:20260701T120000", "2026-07-01T09:00:00Z"],
+    ["/mozilla.org/20050126_1/Australia/Sydney:20261225T120000", "2026-12-25T01:00:00Z"],
+    ["(UTC+02:00) Helsinki, Kyiv, Riga:20260701T120000", "2026-07-01T09:00:00Z"],
+    ['"(UTC+05:45) Somewhere":20260701T120000', "2026-07-01T06:15:00Z"],
+    ["Europe/Helsinki:20260329T033000", "2026-03-29T01:30:00Z"],
+    ["Europe/Helsinki:20261025T033000", "2026-10-25T00:30:00Z"],
+    ["Unheard of:20260701T120000", "2026-07-01T00:00:00Z"],
+  ])("%s", async (written, instant) => {
+    moveTo("Pacific/Auckland");
+    expect(await starts([`DTSTART;TZID=${written}`])).toEqual([instant]);
+  });
+
+  test("of the feed's own is followed", async () => {
+    const observance = (kind, from, to, month) =>
+      `BEGIN:${kind}\nDTSTART:16010101T020000\nTZOFFSETFROM:${from}\nTZOFFSETTO:${to}\nRRULE:FREQ=YEARLY;BYMONTH=${month};BYDAY=-1SU\nEND:${kind}\n`;
+    const zone = `BEGIN:VTIMEZONE\nTZID:Ours\n${observance("STANDARD", "+0600", "+0500", 10)}${observance("DAYLIGHT", "+0500", "+0600", 3)}END:VTIMEZONE\n`;
+    const text = feedOf(["DTSTART;TZID=Ours:20260328T120000", "RRULE:FREQ=DAILY;COUNT=2"]).replace(
+      "END:VCALENDAR",
+      `${zone}$&`,
+    );
+    expect(upcomingAt(await read(text), NOW).map((event) => spanOf(event).start)).toEqual([
+      "2026-03-28T07:00:00Z",
+      "2026-03-29T06:00:00Z",
+    ]);
+  });
+});
+
+describe("a series", () => {
+  test.each([
+    ["20240229", "FREQ=YEARLY", []],
+    ["20260131", "FREQ=MONTHLY;COUNT=4", ["2026-03-31", "2026-05-31", "2026-07-31"]],
+    ["20010819", "FREQ=YEARLY;BYMONTH=8;BYDAY=3SA", ["2026-08-15"]],
+    [
+      "20260130",
+      "FREQ=MONTHLY;BYDAY=MO, TU,WE,TH,FR;BYSETPOS=-1;UNTIL=20260601",
+      ["2026-03-31", "2026-04-30", "2026-05-29"],
+    ],
+    ["20260303", "FREQ=WEEKLY;INTERVAL=2;BYDAY=TU,SU;WKST=SU;COUNT=5", ["2026-03-29", "2026-03-31"]],
+    ["20200511", "FREQ=YEARLY;BYWEEKNO=20", ["2026-05-11"]],
+    ["20200101", "FREQ=YEARLY;BYYEARDAY=-1", ["2026-12-31"]],
+    ["20260321", "FREQ=DAILY;UNTIL=20260321T220000Z", ["2026-03-21", "2026-03-22"]],
+    ["20260321", "FREQ=DAILY;UNTIL=20260322T215959Z", ["2026-03-21", "2026-03-22"]],
+    ["19700101", "FREQ=DAILY;COUNT=20534", ["2026-03-20", "2026-03-21"]],
+  ])("from %s by %s", async (start, rule, days) =>
+    expect(await starts([`DTSTART:${start}`, `RRULE:${rule}`])).toEqual(days),
+  );
+
+  test("begun decades ago gives today and 366 days more, each with a uid of its own", async () => {
+    const events = await list(["UID:a", "DTSTART:19500101", "RRULE:FREQ=DAILY"]);
+    expect(new Set(events.map(({ uid }) => uid)).size).toBe(367);
+    expect(events[0]).toMatchObject({ uid: "a/20260320T000000", ongoing: true });
+  });
+
+  test.each([
+    "DAILY;BYMONTH=2;BYMONTHDAY=30",
+    "SECONDLY;BYMONTH=2;BYMONTHDAY=30;COUNT=5",
+    "SECONDLY;INTERVAL=2;BYSECOND=1",
+    "YEARLY;BYSETPOS=9",
+    "DAILY;INTERVAL=0;COUNT=2",
+  ])("that gives nothing ends, and loses no other event: %s", async (rule) =>
+    expect(await starts(["DTSTART:19990101T000000Z", `RRULE:FREQ=${rule}`], weekend)).toEqual(["2026-03-28"]),
+  );
+
+  test("of every second is cut off", async () => {
+    const events = await list(["UID:a", "DTSTART:19990101T000000Z", "RRULE:FREQ=SECONDLY"], weekend);
+    expect([events.length, events[0].start, events[1000].title]).toEqual([1001, NOW, "Weekend"]);
+  });
+
+  const weekly = [
+    "UID:a",
+    "SUMMARY:Meet",
+    "DTSTART;TZID=Europe/Helsinki:20260322T180000",
+    "RRULE:FREQ=WEEKLY;COUNT=4",
+  ];
+
+  test("takes EXDATE and RDATE in any form", async () => {
+    const events = await list([
+      ...weekly,
+      "EXDATE:20260329T150000Z",
+      "EXDATE;VALUE=DATE:20260405",
+      "RDATE:20260412T150000Z",
+      "RDATE;VALUE=PERIOD:20260501T090000Z/PT3H",
+    ]);
+    expect(events.map(dateRange)).toEqual([
+      "Sun 22 Mar 2026, 18:00",
+      "Sun 12 Apr 2026, 18:00",
+      "Fri 1 May 2026, 12:00–15:00",
+    ]);
+  });
+
+  test("keeps a moved occurrence's uid, and drops a cancelled one", async () => {
+    const events = await list(
+      ["UID:a", "RECURRENCE-ID:20260329T150000Z", "DTSTART:20260330T150000Z"],
+      ["UID:a", "RECURRENCE-ID:20260405T150000Z", "STATUS:CANCELLED"],
+      weekly,
+    );
+    expect(events.map(({ start }) => new Date(start).getDate())).toEqual([22, 30, 12]);
+    expect(events[1]).toMatchObject({ uid: (await list(weekly))[1].uid, title: "Meet" });
+  });
+
+  test("follows a change to this and future occurrences", async () => {
+    const events = await list(weekly, [
+      "UID:a",
+      "SUMMARY:Later",
+      "RECURRENCE-ID;RANGE=THISANDFUTURE:20260405T150000Z",
+      "DTSTART;TZID=Europe/Helsinki:20260406T190000",
+    ]);
+    expect(events.map((event) => `${event.title} ${dateRange(event)}`)).toEqual([
+      "Meet Sun 22 Mar 2026, 18:00",
+      "Meet Sun 29 Mar 2026, 18:00",
+      "Later Mon 6 Apr 2026, 19:00",
+      "Later Mon 13 Apr 2026, 19:00",
+    ]);
+  });
+});
+
+test("the highest SEQUENCE of a UID wins, and different events that share one all stay", async () => {
+  expect(
+    await starts(
+      ["UID:a", "SEQUENCE:10", "DTSTART:20260402"],
+      ["UID:a", "SEQUENCE:9", "DTSTART:20260401"],
+      ["UID:b", "DTSTART:20260403"],
+      ["UID:b", "SEQUENCE:1", "DTSTART:20250403"],
+      ["UID:c", "DTSTART:20260404"],
+      ["UID:c", "DTSTART:20260404"],
+      ["UID:c", "DTSTART:20260405"],
+    ),
+  ).toEqual(["2026-04-02", "2026-04-04", "2026-04-05"]);
+});
+
+test.each([true, false])(
+  "a written event reads back the same, its text as text (all day: %s)",
+  async (allDay) => {
+    const [event] = await list(allDay ? weekend : ["UID:t", "DTSTART:20260328T100000Z", "DURATION:PT1H"]);
+    const entry = {
+      ...event,
+      title: "A; b, c\\n",
+      location: "ä".repeat(90),
+      description: "1\rEND:VEVENT\nURL:x",
+    };
+    const text = writeEvent(entry, NOW);
+    expect(text).not.toMatch(/\r(?!\n)/);
+    expect(upcomingAt(await read(text), NOW)).toEqual([{ ...entry, description: "1\nEND:VEVENT\nURL:x" }]);
+  },
+);
