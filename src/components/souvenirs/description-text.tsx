@@ -15,7 +15,8 @@ const linkProps = (url: string) =>
 
 export function DescriptionText({ description }: { description: string }) {
   return (
-    <AppText reading selectable>
+    // On Android, selectable text can swallow presses on its links.
+    <AppText reading selectable={Platform.OS !== "android"}>
       {readDescription(description).map(({ text, url }, index) =>
         url ? (
           <AppText key={index} reading role="link" tone="accent" style={styles.link} {...linkProps(url)}>

@@ -37,7 +37,7 @@ const EMPTY = {
   hidden: {
     icon: "eye-off-outline",
     title: "No hidden souvenirs",
-    hint: "Hide a souvenir once you have earned it, and it moves here.",
+    hint: "Earned one? Hide it, and it moves here.",
   },
 } as const;
 

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { movablePhone } from "@/test/time-zone";
 import { dateRange } from "./date-range";
 import { readFeed } from "./read-feed";
@@ -64,6 +65,49 @@ describe("a file", () => {
     );
     expect(events.map(({ title }) => title)).toEqual(["Bad rule", "Own title", "Weekend"]);
   });
+});
+
+test("no mix of odd lines in an event loses its neighbour", async () => {
+  const number = fc.constantFrom("0", "-1", "1", "60", "366", "99999999999999999999", "x", "");
+  const time = fc.constantFrom(
+    "00000101",
+    "99991231T246099Z",
+    "20260321",
+    "20260321T1200",
+    "19000101T000000Z/P9W",
+    "",
+  );
+  const joined = (...parts) =>
+    fc
+      .tuple(...parts.map((part) => (Array.isArray(part) ? fc.constantFrom(...part) : part)))
+      .map((words) => words.join(""));
+  const line = fc.oneof(
+    joined(
+      ["DTSTART", "DTEND", "RDATE", "EXDATE", "RECURRENCE-ID;RANGE=THISANDFUTURE"],
+      [":", ";TZID=Europe/Helsinki:", ';TZID=":'],
+      time,
+    ),
+    joined(
+      ["RRULE:FREQ="],
+      ["YEARLY", "MONTHLY", "WEEKLY", "HOURLY", ""],
+      [";INTERVAL=", ";COUNT=", ";BYDAY=", ";BYSETPOS=", ";BYHOUR=", ";BYWEEKNO=", ";WKST="],
+      number,
+    ),
+    joined(["DURATION:P", "DURATION:-P", "DURATION:PT"], number, ["D", "S"]),
+    joined(["SUMMARY;", "SUMMARY:", "SUMMARY;VALUE=DATE:"], fc.string()),
+  );
+  const events = fc.array(fc.array(line, { maxLength: 4 }), { minLength: 1, maxLength: 2 });
+  await fc.assert(
+    fc.asyncProperty(events, async (odd) => {
+      const listed = await list(
+        ...odd.map((lines) => ["UID:odd", ...lines, "DTSTART:20260101T100000"]),
+        weekend,
+      );
+      expect(listed.map(({ title }) => title)).toContain("Weekend");
+      expect(listed.slice(0, 3).map(dateRange).join()).not.toMatch(/NaN/);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });
 
 describe("the list", () => {

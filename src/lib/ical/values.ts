@@ -34,7 +34,7 @@ export function readText(line: string | undefined): string {
 }
 
 /** The value's own form tells a date from a time: feeds often leave out VALUE=DATE. */
-export function readStamp(text: string, zone?: Zone): Stamp | undefined {
+function readStamp(text: string, zone?: Zone): Stamp | undefined {
   const parts = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?)?(Z)?$/i.exec(text.trim());
   if (!parts) return undefined;
   const [, year, month, day, hour, minute, second = 0, utc] = parts;
