@@ -2,7 +2,7 @@ import type { Coordinate } from "./coordinate";
 import { tidied, withPlainMarks } from "./plain-marks";
 import { readPair, type Notation } from "./read-pair";
 
-export interface FoundCoordinate {
+interface FoundCoordinate {
   coordinate: Coordinate;
   notation: Notation;
   /** `text.slice(start, end)` is the coordinate as written. */

@@ -4,8 +4,6 @@ import { LINK, readLink } from "./read-link";
 import { readPair, UNREADABLE, type CoordinateReading } from "./read-pair";
 import { refusal } from "./reading";
 
-export type { CoordinateReading };
-
 const GRID = /(?<![\d.,])\d{6,8}(?:[.,]\d{1,4})?\D{1,12}(?<!\d[.,])\d{6,8}(?!\d)/;
 
 /** "Stage 2:" or "Final", but not "Lat:" or "North", which belong to the coordinate. */

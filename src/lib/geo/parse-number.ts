@@ -2,7 +2,7 @@ import { tidied } from "./plain-marks";
 import { incomplete, refusal, type Reading } from "./reading";
 
 /** `decimals` counts the digits typed after the point, which tells how precise the number is. */
-export type NumberReading = Reading<{ value: number; decimals: number }, "unreadable">;
+type NumberReading = Reading<{ value: number; decimals: number }, "unreadable">;
 
 const LONGEST_NUMBER = 40;
 

@@ -30,7 +30,7 @@ export interface PlotFrame {
   radius: number;
 }
 
-export interface PlotContent {
+interface PlotContent {
   leg: Leg;
   active: number;
   plan: Plan;

@@ -50,7 +50,7 @@ export function totalsOf(stretches: Stretch[]): { totalM: number; home: Course }
   };
 }
 
-export interface SearchArea {
+interface SearchArea {
   sidewaysM: number;
   alongM: number;
 }

@@ -6,7 +6,7 @@ import { planAround, type Plan } from "./plan";
 import type { Leg } from "./read-leg";
 import { asPrinted, walk, type EarthModel, type Stretch } from "./route";
 
-export interface Solution {
+interface Solution {
   /** The legs that are complete, from the first on. None until there is a start. */
   stretches: Stretch[];
   /** Where the active leg starts and ends. */

@@ -19,7 +19,6 @@ import { space } from "@/src/theme/tokens";
 
 type Name = "bearing" | "distance";
 
-const PACE_MS = 100;
 const NOTES = { bearing: "From true north", distance: "As dragged" };
 const UNITS = DISTANCE_UNITS.map((unit) => ({ value: unit, label: unit }));
 /** A longer text, such as a formula, needs the whole width. */
@@ -121,7 +120,7 @@ function SteppedField({
   onStep,
   ...props
 }: SteppedFieldProps) {
-  const dragged = usePacedDragged(PACE_MS)?.[name] ?? value;
+  const dragged = usePacedDragged()?.[name] ?? value;
   const isMoved = dragged !== value;
   function step(direction: 1 | -1) {
     haptics.tick();

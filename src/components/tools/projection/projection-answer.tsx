@@ -12,8 +12,6 @@ import { searchAreaOf, type EarthModel } from "@/src/lib/projection/route";
 import { alternativeTo, type Alternative } from "@/src/lib/projection/solution";
 import { space } from "@/src/theme/tokens";
 
-const PACE_MS = 350;
-
 interface ProjectionAnswerProps {
   projection: Projection;
   onUseModel(model: EarthModel): void;
@@ -34,7 +32,7 @@ function nextStep({ legs, active, start: origin }: Projection) {
 
 export function ProjectionAnswer({ projection, onUseModel }: ProjectionAnswerProps) {
   const { active, model } = projection;
-  const { legs, leg, solution } = workOut(projection, usePacedDragged(PACE_MS));
+  const { legs, leg, solution } = workOut(projection, usePacedDragged());
   const { target } = solution;
   const other = alternativeTo(solution, active, model);
   const area = searchAreaOf(leg);
