@@ -36,6 +36,16 @@ export const around =
       };
     });
 
+/** The same spots, with those that a circle round the centre would cross moved to the end. */
+export const offCircle =
+  (radius: number, spots: WantedLabel["spots"]) =>
+  (width: number, height: number): Point[] => {
+    const isCrossed = ({ x, y }: Point) =>
+      Math.hypot(Math.max(0, Math.abs(x) - width / 2), Math.max(0, Math.abs(y) - height / 2)) < radius &&
+      Math.hypot(Math.abs(x) + width / 2, Math.abs(y) + height / 2) > radius;
+    return spots(width, height).sort((a, b) => Number(isCrossed(a)) - Number(isCrossed(b)));
+  };
+
 /** Gives each label, in order, its first free spot inside the picture. One with no room is left out. */
 export function placeLabels(wanted: WantedLabel[], taken: Box[], fontSize: number, size: number): Label[] {
   const placed: Label[] = [];

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE, type Course } from "@/src/lib/geo/sphere";
 import { METRES_PER } from "@/src/lib/geo/units";
 import { shortNumber } from "./describe-leg";
 import type { Plan } from "./plan";
-import { around, placeLabels, type Box, type Label, type WantedLabel } from "./plot-labels";
+import { around, offCircle, placeLabels, type Box, type Label, type WantedLabel } from "./plot-labels";
 import {
   arcPath,
   arrowheadPath,
@@ -167,11 +167,18 @@ export function sceneOf(
   const isMeBeyond = me !== undefined && me.distanceM > pose.rimM;
   const mePoint = me && (isMeBeyond ? pointAt(me.bearing, radius) : place(me));
 
+  const beside = (mark: Point, clearance: number, direction: number) =>
+    offCircle(hasBearing ? arcRadius : reach, around(mark, clearance, direction));
   const name = (number: number, mark: Point, clearance: number, direction: number): WantedLabel => ({
     key: `stop ${number}`,
     text: number === 0 ? "Start" : String(number),
-    spots: around(mark, clearance, direction),
+    spots: beside(mark, clearance, direction),
   });
+  const stopNames = () => [
+    name(active + 1, tip, HANDLE_RADIUS + 1, pose.bearing),
+    name(active, CENTRE, 6, pose.bearing + 180),
+    ...stops.map(({ number, at }) => name(number, place(at), 6, at.bearing)),
+  ];
   const ringLabels = rings.map(({ ring, label }) => ({
     key: `ring ${label}`,
     text: label,
@@ -181,21 +188,20 @@ export function sceneOf(
     isHeld && {
       key: "reach",
       text: `${leg.distance.status === "ok" ? shortNumber(leg.distance.value) : ""} ${leg.text.unit}`,
-      spots: around(tip, FINGER_RADIUS, 0),
+      spots: beside(tip, FINGER_RADIUS, 0),
     },
     ringLabels.pop(),
     me &&
-      mePoint && { key: "me", text: "You", spots: around(mePoint, 10, me.bearing + (isMeBeyond ? 180 : 0)) },
-    plan.paths.length > 0 && name(active + 1, tip, HANDLE_RADIUS + 1, pose.bearing),
-    plan.paths.length > 0 && name(active, CENTRE, 6, pose.bearing + 180),
-    ...stops.map(({ number, at }) => name(number, place(at), 6, at.bearing)),
+      mePoint && { key: "me", text: "You", spots: beside(mePoint, 10, me.bearing + (isMeBeyond ? 180 : 0)) },
+    // Numbers that chase the stops during a drag cannot be read, and cost frames.
+    ...(plan.paths.length > 0 && !isHeld ? stopNames() : []),
     ...ringLabels.reverse(),
     leg.bearing.status === "ok" && {
       key: "bearing",
       text: `${shortNumber(leg.bearing.value)}°`,
       spots: bearingSpots(pose.bearing, arcRadius),
     },
-    !leg.course && { key: "invitation", text: "Drag", spots: around(tip, HANDLE_RADIUS + 1, 180) },
+    !leg.course && { key: "invitation", text: "Drag", spots: beside(tip, HANDLE_RADIUS + 1, 180) },
   ];
   const taken = [
     ...cardinalsOf(frame),

@@ -26,6 +26,9 @@ function arcTo(from: number, to: number, radius: number) {
 export const arcPath = (from: number, to: number, radius: number): string =>
   `M${xy(pointAt(from, radius))}${arcTo(from, to, radius)}`;
 
+export const dotPath = ({ x, y }: Point, radius: number): string =>
+  `M${xy({ x: x - radius, y })}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
+
 /** The area between two bearings and two radii. */
 export const sectorPath = (from: number, to: number, inner: number, outer: number): string =>
   `${arcPath(from, to, outer)}L${xy(pointAt(to, inner))}${arcTo(to, from, inner)}Z`;

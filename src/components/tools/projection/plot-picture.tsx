@@ -8,7 +8,7 @@ import {
   type PlotFrame,
   type Scene,
 } from "@/src/lib/projection/plot-scene";
-import { ticksPath } from "@/src/lib/projection/plot-shapes";
+import { dotPath, ticksPath } from "@/src/lib/projection/plot-shapes";
 import { useColors } from "@/src/theme/look";
 import { wash } from "@/src/theme/palette";
 import { DRAWING_FONT } from "@/src/theme/tokens";
@@ -70,10 +70,16 @@ function Ring({ radius }: { radius: number }) {
   return <Circle r={radius} fill="none" stroke={wash(useColors().outline, 0.45)} />;
 }
 
-function Stop({ x, y, isStart }: Scene["stops"][number]) {
+function Stops({ stops }: Pick<Scene, "stops">) {
   const colors = useColors();
-  if (isStart) return <Rect x={x - 5} y={y - 5} width={10} height={10} rx={2} fill={colors.text} />;
-  return <Circle cx={x} cy={y} r={4} fill={colors.page} stroke={colors.text} strokeWidth={2} />;
+  const start = stops.find(({ isStart }) => isStart);
+  const dots = stops.filter((stop) => stop !== start).map((stop) => dotPath(stop, 4));
+  return (
+    <>
+      {dots.length > 0 && <Path d={dots.join("")} fill={colors.page} stroke={colors.text} strokeWidth={2} />}
+      {start && <Rect x={start.x - 5} y={start.y - 5} width={10} height={10} rx={2} fill={colors.text} />}
+    </>
+  );
 }
 
 function Caption({
@@ -140,9 +146,7 @@ export function PlotPicture({ frame, scene, isHeld }: { frame: PlotFrame; scene:
         <Path d={home} stroke={colors.muted} strokeWidth={1.5} strokeDasharray="1 5" strokeLinecap="round" />
       )}
       {!!otherLegs && <Path testID="plot-legs" d={otherLegs} stroke={colors.text} strokeWidth={1.5} />}
-      {scene.stops.map((stop, index) => (
-        <Stop key={index} {...stop} />
-      ))}
+      <Stops stops={scene.stops} />
       {!!ray && (
         <Path
           testID="plot-ray"
