@@ -31,7 +31,7 @@ async function scrollTo(page: Page, title: string) {
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 600);
-    await expect(card(page, title)).toBeVisible({ timeout: 100 });
+    await expect(card(page, title)).toBeInViewport({ ratio: 0.9, timeout: 100 });
   }).toPass({ intervals: [0] });
 }
 
@@ -59,6 +59,9 @@ test.describe("with a real WordPress", () => {
 
     await scrollTo(page, "The first hide");
     expect(pages).toEqual(["1", "2", "3"]);
+    await card(page, "The first hide").click();
+    await button(page, "Back").click();
+    await expect(card(page, "The first hide")).toBeInViewport();
   });
 
   test("acceptance check 2: the text grows to 1.5 with no jump, and stays so", async ({ page }) => {

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { Ref } from "react";
+import { useRef, type RefObject } from "react";
 import { Loading } from "@/src/components/ui/empty-state";
 import { FaultBoundary } from "@/src/components/ui/fault-boundary";
+import { useKeptPlace } from "@/src/components/ui/list-place";
 import type { PostSummary } from "@/src/lib/wordpress/post.types";
 import { PostCard } from "./post-card";
 
 interface PostListProps extends Omit<FlashListProps<PostSummary>, "renderItem"> {
   isLoadingMore: boolean;
-  ref?: Ref<FlashListRef<PostSummary>>;
+  ref?: RefObject<FlashListRef<PostSummary> | null>;
 }
 
 const renderCard = ({ item }: { item: PostSummary }) => (
@@ -16,10 +17,16 @@ const renderCard = ({ item }: { item: PostSummary }) => (
   </FaultBoundary>
 );
 
-export function PostList({ isLoadingMore, ...props }: PostListProps) {
+export function PostList({ isLoadingMore, ref, ...props }: PostListProps) {
+  const ownRef = useRef<FlashListRef<PostSummary>>(null);
+  const list = ref ?? ownRef;
+  const notePlace = useKeptPlace(list);
   return (
     <FlashList
       {...props}
+      ref={list}
+      onScroll={notePlace}
+      scrollEventThrottle={16}
       renderItem={renderCard}
       keyExtractor={({ id }) => String(id)}
       getItemType={({ leadImageUrl }) => (leadImageUrl ? "picture" : "text")}
