@@ -26,7 +26,6 @@ export function PostList({ isLoadingMore, ref, ...props }: PostListProps) {
       {...props}
       ref={list}
       onScroll={notePlace}
-      scrollEventThrottle={16}
       renderItem={renderCard}
       keyExtractor={({ id }) => String(id)}
       getItemType={({ leadImageUrl }) => (leadImageUrl ? "picture" : "text")}
