@@ -27,7 +27,7 @@ function withoutLabel(tokens: Token[]) {
 /** Drops what listings put between the halves: a comma, a dash, a slash, "and". */
 function withoutSeparator(tokens: Token[]) {
   const last = tokens.at(-1);
-  if (last && (last.text === "," || ["-", "/", "*", "separator"].includes(last.kind)))
+  if (last && (last.kind === "-" || last.kind === "separator" || /^[,/·•]$/.test(last.text)))
     return tokens.slice(0, -1);
   for (const word of ["and", "ja"]) {
     const [rest, tail] = [tokens.slice(0, -word.length), tokens.slice(-word.length)];

@@ -39,8 +39,9 @@ test.each([
   ["N 61° (K/2).850 E 023° 45.600", "non-integer", "(K/2)"],
   ["N 61° 29.K/2 E 023° 45.600", "non-integer", "K/2"],
   ["N 61° 29.B-A E 023° 45.600", "negative", "B-A"],
-  ["N 61° 29.8.50 E 023° 45.600", "syntax", expect.any(String)],
+  ["N 61° 29.850 E 023° 45.6.00", "syntax", "."],
   ["N 61° 29' 51\" E 023° 45' 36\"", "syntax", "'"],
+  ["N 61° 29.A* E 023° 45.600", "syntax", "*"],
   ["61° 29.850 E 023° 45.600", "syntax", "61"],
 ])("%s fails with %s", (template, code, place) => {
   const { error } = solveTemplate(template, variables);

@@ -5,13 +5,15 @@ import { AppText } from "@/src/components/ui/app-text";
 import { Field } from "@/src/components/ui/field";
 import { IconButton } from "@/src/components/ui/icon-button";
 import { copyShifted, type Caesar } from "@/src/features/caesar/caesar.hooks";
-import { forwardShift, ringPlaceAt, shiftText } from "@/src/lib/ciphers/caesar";
+import { forwardShift, previewer, ringPlaceAt } from "@/src/lib/ciphers/caesar";
 import type { Bars } from "@/src/lib/ciphers/caesar-guess";
 import { haptics } from "@/src/services/haptics";
 import { stylesFor } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
 import { CIPHER_FONT, ShiftedText } from "./shifted-text";
 import { WheelStage } from "./wheel-stage";
+
+const SPOKEN_LENGTH = 200;
 
 /** The text, its result and the wheel: all that changes while the ring turns. */
 export function CaesarDesk({ caesar, bars }: { caesar: Caesar; bars: Bars }) {
@@ -20,9 +22,9 @@ export function CaesarDesk({ caesar, bars }: { caesar: Caesar; bars: Bars }) {
   // The shift is stored when the finger lifts, so that turning redraws only this part.
   const [heldShift, setHeldShift] = useState<number>();
   const [touched, setTouched] = useState<number[]>([]);
-  const shift = heldShift ?? turn.shift;
+
   const source = text.normalize("NFC");
-  const result = shiftText(source, forwardShift({ shift, decoding }), rules);
+  const spoken = previewer(source, SPOKEN_LENGTH, rules)(forwardShift(turn));
   const lit = touched
     .map((offset) => ({ offset, place: ringPlaceAt(source, offset, rules) }))
     .find(({ place }) => place !== undefined);
@@ -35,20 +37,26 @@ export function CaesarDesk({ caesar, bars }: { caesar: Caesar; bars: Bars }) {
   return (
     <>
       <TextField caesar={caesar} onCaret={setTouched} />
-      <ResultArea spoken={result}>
+      <ResultArea spoken={spoken}>
         <ResultCard caesar={caesar}>
           {source.trim() !== "" && (
-            <ShiftedText source={source} result={result} lit={lit?.offset} onTouch={setTouched} />
+            <ShiftedText
+              source={source}
+              shift={forwardShift({ shift: heldShift ?? turn.shift, decoding })}
+              rules={rules}
+              lit={lit?.offset}
+              onTouch={setTouched}
+            />
           )}
         </ResultCard>
       </ResultArea>
       <WheelStage
-        shift={shift}
+        shift={turn.shift}
+        heldShift={heldShift}
         alphabet={rules.alphabet}
         decoding={decoding}
         lit={lit?.place}
-        likeness={bars.likeness}
-        likeliest={bars.likeliest}
+        bars={bars}
         onTurn={setHeldShift}
         onSettle={settle}
         onRot13={() => {

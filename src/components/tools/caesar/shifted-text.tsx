@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Text, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Button } from "@/src/components/ui/button";
+import { previewer, type CaesarRules } from "@/src/lib/ciphers/caesar";
 import { breakLines, offsetsNear } from "@/src/lib/ciphers/text-grid";
 import { stylesFor } from "@/src/theme/look";
 import { font, MONOSPACE } from "@/src/theme/tokens";
@@ -14,7 +15,9 @@ export const CIPHER_FONT = { ...font(16, 24), fontFamily: MONOSPACE };
 interface ShiftedTextProps {
   /** The composed text. Its result has the same length and spaces, so the lines hold still while the wheel turns. */
   source: string;
-  result: string;
+  /** Forward. */
+  shift: number;
+  rules: CaesarRules;
   /** The offset of the letter whose spoke is lit. */
   lit?: number;
   /** Gets the offsets under a finger, nearest first. */
@@ -22,10 +25,11 @@ interface ShiftedTextProps {
 }
 
 /** The result in fixed-width letters. One text and a little arithmetic find a touched letter; a view for each would be slow. */
-export function ShiftedText({ source, result, lit, onTouch }: ShiftedTextProps) {
+export function ShiftedText({ source, shift, rules, lit, onTouch }: ShiftedTextProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [cell, setCell] = useState({ width: 0, height: 0 });
+  const [textHeight, setTextHeight] = useState(0);
   const [unfolded, setUnfolded] = useState(false);
   const columns = width > 0 && cell.width > 0 ? Math.max(1, Math.floor((width - 2) / cell.width)) : 24;
   const lines = breakLines(source, columns);
@@ -37,6 +41,7 @@ export function ShiftedText({ source, result, lit, onTouch }: ShiftedTextProps) 
     .runOnJS(true)
     .onStart(({ x, y }) => onTouch(offsetsNear(shown, y / cell.height, x / cell.width)));
 
+  const result = previewer(source, shown.at(-1)?.end ?? 0, rules)(shift);
   const printed = shown.map(({ start, end }) => result.slice(start, end).replace(/[\t\r]/g, " ")).join("\n");
   const row = lit === undefined ? -1 : shown.findIndex(({ start, end }) => lit >= start && lit < end);
   const before = shown
@@ -47,8 +52,12 @@ export function ShiftedText({ source, result, lit, onTouch }: ShiftedTextProps) 
   return (
     <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
       <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false}>
-          <Text testID="shifted-text" style={styles.text}>
+        <View collapsable={false} style={{ height: Math.max(textHeight, shown.length * cell.height) }}>
+          <Text
+            testID="shifted-text"
+            style={[styles.text, styles.afloat]}
+            onLayout={({ nativeEvent: { layout } }) => setTextHeight(layout.height)}
+          >
             {row < 0 ? printed : printed.slice(0, at)}
             {row >= 0 && <Text style={styles.lit}>{printed.charAt(at)}</Text>}
             {row >= 0 && printed.slice(at + 1)}
@@ -93,6 +102,8 @@ function Ruler({ onMeasure }: { onMeasure(cell: { width: number; height: number 
 
 const useStyles = stylesFor((colors) => ({
   text: { ...CIPHER_FONT, color: colors.text },
+  // Out of the flow, so that a new shift does not lay out the whole page again.
+  afloat: { position: "absolute", left: 0, right: 0 },
   lit: { backgroundColor: colors.fill, color: colors.onFill, textDecorationLine: "underline" },
   ruler: { position: "absolute", width: 5000, flexDirection: "row", opacity: 0, pointerEvents: "none" },
 }));

@@ -10,52 +10,50 @@ const REST_PITCH = 16;
 interface RingProps {
   radius: number;
   fontSize: number;
-  /** The middle of the place where Å, Ä and Ö wait, from the wheel's centre. */
-  restX: number;
-  restY: number;
   /** 0 with 26 letters, 1 with 29. */
   opening: SharedValue<number>;
-  /** In degrees. Only the inner ring has one. */
-  rotation?: SharedValue<number>;
+  /** The outer ring's: the middle of the place where Å, Ä and Ö wait, from the axle. */
+  restX?: number;
+  restY?: number;
+  /** The inner ring's: the angle of the ring at which its letters stand upright. */
+  upright?: SharedValue<number>;
 }
 
 function RingLetter({
   place,
   radius,
   fontSize,
-  restX,
-  restY,
   opening,
-  rotation,
+  restX = 0,
+  restY = 0,
+  upright,
 }: RingProps & { place: number }) {
   const styles = useStyles();
   const position = useAnimatedStyle(() => {
     const waits = place >= 26;
     const arrived = waits ? opening.get() : 1;
-    const degrees = (place * 360) / (26 + 3 * (waits ? 1 : opening.get())) + (rotation ? rotation.get() : 0);
-    const radians = (degrees * Math.PI) / 180;
+    const radians = (2 * Math.PI * place) / (26 + 3 * (waits ? 1 : opening.get()));
+    const [x, y] = [radius * Math.sin(radians), -radius * Math.cos(radians)];
+    // The outer Å, Ä and Ö fly in, and the inner ones fade in.
+    const away = upright ? 0 : 1 - arrived;
     return {
-      // One set of waiting letters is enough to see.
-      opacity: rotation ? arrived : 1,
+      opacity: upright ? arrived : 1,
       transform: [
-        {
-          translateX:
-            arrived * radius * Math.sin(radians) + (1 - arrived) * (restX + (place - 27) * REST_PITCH),
-        },
-        { translateY: -arrived * radius * Math.cos(radians) + (1 - arrived) * restY },
+        { translateX: x + away * (restX + (place - 27) * REST_PITCH - x) },
+        { translateY: y + away * (restY - y) },
+        { rotate: `${upright ? -upright.get() : 0}deg` },
       ],
     };
-  }, [place, radius, restX, restY, opening, rotation]);
+  }, [place, radius, restX, restY, opening, upright]);
   return (
     <Animated.View style={[styles.box, position]}>
-      <Text allowFontScaling={false} style={[styles.letter, rotation && styles.inner, { fontSize }]}>
+      <Text allowFontScaling={false} style={[styles.letter, upright && styles.inner, { fontSize }]}>
         {FINNISH_ALPHABET[place]}
       </Text>
     </Animated.View>
   );
 }
 
-/** A ring's letters. Each is moved by itself, so that it stays upright all the way round. */
 export const WheelLetters = memo(function WheelLetters(props: RingProps) {
   return [...FINNISH_ALPHABET].map((letter, place) => <RingLetter key={letter} place={place} {...props} />);
 });

@@ -1,29 +1,47 @@
-import { useState, type ComponentProps } from "react";
+import { useState } from "react";
 import { Text, View } from "react-native";
 import { IconButton } from "@/src/components/ui/icon-button";
 import { Tappable } from "@/src/components/ui/tappable";
 import { stepShift } from "@/src/lib/ciphers/caesar";
+import type { Bars } from "@/src/lib/ciphers/caesar-guess";
 import { haptics } from "@/src/services/haptics";
 import { stylesFor } from "@/src/theme/look";
 import { corner, TARGET } from "@/src/theme/tokens";
-import { Wheel } from "./wheel";
+import type { Turning } from "./use-turning";
+import { WheelHandles } from "./wheel-handles";
+import { WheelPicture } from "./wheel-picture";
 
 const LARGEST = 324;
 const CORNER_WIDTH = 64;
 
-interface WheelStageProps extends Omit<ComponentProps<typeof Wheel>, "size" | "restX" | "restY"> {
+interface WheelStageProps extends Turning {
+  /** Where a finger has the ring, while `shift` stays where it was last let go. */
+  heldShift?: number;
+  decoding: boolean;
+  lit?: number;
+  bars: Bars;
   onRot13(): void;
   onFinnishLetters(included: boolean): void;
 }
 
 /** The wheel, with a control in each corner that it leaves free. */
-export function WheelStage({ onRot13, onFinnishLetters, ...wheel }: WheelStageProps) {
+export function WheelStage({
+  shift,
+  heldShift,
+  alphabet,
+  decoding,
+  lit,
+  bars,
+  onTurn,
+  onSettle,
+  onRot13,
+  onFinnishLetters,
+}: WheelStageProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const size = Math.min(LARGEST, width);
   // On a narrow screen the corners are too small for the top controls, which then need room above.
   const headroom = Math.max(0, Math.min(26, (LARGEST + 34 - width) / 2));
-  const { shift, alphabet, onSettle } = wheel;
   const hasFinnish = alphabet === 29;
   const step = (by: number) => () => {
     haptics.tick();
@@ -50,12 +68,29 @@ export function WheelStage({ onRot13, onFinnishLetters, ...wheel }: WheelStagePr
         </Text>
       </Tappable>
       {size > 0 && (
-        <Wheel
-          {...wheel}
-          size={size}
-          restX={(width - CORNER_WIDTH) / 2}
-          restY={TARGET / 2 + 7 - size / 2 - headroom}
-        />
+        <View style={[styles.wheel, { width: size, height: size }]}>
+          <WheelPicture
+            size={size}
+            alphabet={alphabet}
+            decoding={decoding}
+            shift={heldShift ?? shift}
+            restingShift={shift}
+            lit={lit}
+            bars={bars}
+            restX={(width - CORNER_WIDTH) / 2}
+            restY={TARGET / 2 + 7 - size / 2 - headroom}
+          />
+          <WheelHandles
+            size={size}
+            alphabet={alphabet}
+            decoding={decoding}
+            shift={shift}
+            lit={lit}
+            likeliest={bars.likeliest}
+            onTurn={onTurn}
+            onSettle={onSettle}
+          />
+        </View>
       )}
       <IconButton
         icon="remove"
@@ -87,6 +122,8 @@ const useStyles = stylesFor((colors) => {
       justifyContent: "center",
       borderRadius: corner.md,
     },
+    // Its square corners lie over the buttons round it.
+    wheel: { alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
     rot13: { left: 0 },
     bay: { right: 0, borderStyle: "dashed" },
     label: { fontSize: 14, fontWeight: "600", color: colors.accent },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { ToolPage } from "@/src/components/tools/tool-page";
 import { AppText } from "@/src/components/ui/app-text";
@@ -11,6 +12,8 @@ import { GadeResult } from "./gade-result";
 
 export function GadeView() {
   const gade = useGade();
+  // The picture may lag a keystroke behind; the fields may not.
+  const shown = useDeferredValue(gade);
   const { digitCount } = gade.row;
   const converts = gade.letterMode === "convert";
   return (
@@ -40,7 +43,7 @@ export function GadeView() {
         onChange={(on) => gade.setLetterMode(on ? "convert" : "skip")}
         style={styles.switch}
       />
-      <GadeBoard gade={gade} />
+      <GadeBoard gade={shown} />
       <Field
         label="Formula"
         multiline
@@ -51,7 +54,7 @@ export function GadeView() {
         onChangeText={gade.setFormula}
         style={styles.input}
       />
-      <GadeResult gade={gade} />
+      <GadeResult gade={shown} />
       <Group>
         <SwitchRow
           title="Repeat the row"

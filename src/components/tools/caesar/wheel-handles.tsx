@@ -1,0 +1,100 @@
+import { memo } from "react";
+import { Platform, View, type ViewProps } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { Tappable } from "@/src/components/ui/tappable";
+import { stepShift } from "@/src/lib/ciphers/caesar";
+import { angleOfPlace, spokeOf, wheelRadii } from "@/src/lib/ciphers/wheel";
+import { pointAt } from "@/src/lib/projection/plot-shapes";
+import { stylesFor } from "@/src/theme/look";
+import { wash } from "@/src/theme/palette";
+import { corner, TARGET } from "@/src/theme/tokens";
+import { useTurningGesture, type Turning } from "./use-turning";
+
+const KEY_STEPS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 5,
+  PageDown: -5,
+};
+
+/** Lets arrow keys, and a screen reader's swipes, do what turning does. */
+function sliderProps({ shift, alphabet, onSettle }: Turning): ViewProps {
+  const step = (by: number) => onSettle(stepShift(shift, by, alphabet));
+  if (Platform.OS !== "web")
+    return {
+      accessible: true,
+      accessibilityRole: "adjustable",
+      accessibilityActions: [{ name: "increment" }, { name: "decrement" }],
+      onAccessibilityAction: ({ nativeEvent }) => step(nativeEvent.actionName === "increment" ? 1 : -1),
+    };
+  const keys = {
+    onKeyDown(event: { key?: string; preventDefault(): void }) {
+      const by = { ...KEY_STEPS, Home: 1 - shift, End: alphabet - 1 - shift }[event.key ?? ""];
+      if (by === undefined) return;
+      event.preventDefault();
+      step(by);
+    },
+  };
+  return {
+    role: "slider",
+    tabIndex: 0,
+    "aria-valuemin": 1,
+    "aria-valuemax": alphabet - 1,
+    "aria-valuenow": shift,
+    ...keys,
+  };
+}
+
+interface WheelHandlesProps extends Turning {
+  size: number;
+  decoding: boolean;
+  lit?: number;
+  likeliest?: number;
+}
+
+/** Unseen, over the picture: the inner ring and its pointer turn, and the rest lets the page scroll. */
+export const WheelHandles = memo(function WheelHandles(props: WheelHandlesProps) {
+  const { size, shift, alphabet, decoding, lit, likeliest, onSettle } = props;
+  const styles = useStyles();
+  const { seam, rim } = wheelRadii(size);
+  const discGesture = useTurningGesture("disc", { size: 2 * seam, orbit: 0 }, props);
+  const pointerGesture = useTurningGesture("pointer", { size: TARGET, orbit: rim }, props);
+  const { from, to } = spokeOf({ shift, decoding }, alphabet, lit);
+  const onRimAt = (place: number) => {
+    const { x, y } = pointAt(angleOfPlace(place, alphabet), rim);
+    return [styles.onRim, { left: (size - TARGET) / 2 + x, top: (size - TARGET) / 2 + y }];
+  };
+
+  return (
+    <>
+      {!!likeliest && likeliest !== shift && (
+        <Tappable
+          aria-label={`Likeliest bar, shift ${likeliest}`}
+          onPress={() => onSettle(likeliest)}
+          style={onRimAt(likeliest)}
+          pressedStyle={styles.pressed}
+        />
+      )}
+      <GestureDetector gesture={pointerGesture}>
+        <View collapsable={false} style={[styles.handle, onRimAt(shift)]} />
+      </GestureDetector>
+      <GestureDetector gesture={discGesture}>
+        <View
+          {...sliderProps(props)}
+          collapsable={false}
+          aria-label="Shift wheel"
+          aria-valuetext={`${decoding ? "Decoding" : "Encoding"} by ${shift} on ${alphabet} letters: ${from} becomes ${to}`}
+          style={[styles.handle, { width: 2 * seam, height: 2 * seam }]}
+        />
+      </GestureDetector>
+    </>
+  );
+});
+
+const useStyles = stylesFor((colors) => ({
+  handle: { borderRadius: corner.pill, cursor: "pointer" },
+  onRim: { position: "absolute", width: TARGET, height: TARGET, borderRadius: corner.pill },
+  pressed: { backgroundColor: wash(colors.accent, 0.2) },
+}));

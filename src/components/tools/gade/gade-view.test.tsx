@@ -1,0 +1,47 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { openTool } from "@/src/components/tools/testing/open-tool";
+import { toast } from "@/src/features/notices/notices.store";
+import { GadeView } from "./gade-view";
+
+jest.mock("@/src/features/notices/notices.store");
+jest.mock("@/src/services/location/position");
+
+const FORMULA = "N ja° fd.kie E efg° hi.jee";
+
+const answer = (text) => fireEvent.changeText(screen.getByLabelText("Answer"), text);
+const letterSwitch = () => screen.getByRole("switch", { name: /Convert letters/ });
+
+test("the letter switch follows the answer and says when it flips, until the user sets it", async () => {
+  await openTool(GadeView, { answer: "H" });
+  expect(letterSwitch()).toBeChecked();
+  answer("H12");
+  expect(letterSwitch()).not.toBeChecked();
+  expect(toast).toHaveBeenLastCalledWith("The answer has a digit, so its letters are now skipped");
+  expect(screen.getByText("2 digits")).toBeOnTheScreen();
+
+  fireEvent.press(letterSwitch());
+  answer("H123");
+  expect(screen.getByText("4 digits")).toBeOnTheScreen();
+  answer("");
+  answer("H1");
+  expect(letterSwitch()).not.toBeChecked();
+});
+
+test("an edit marks the letters whose digit changed, and no digits give no coordinate", async () => {
+  await openTool(GadeView, { answer: "1779", formula: FORMULA });
+  expect(screen.getByText("N 61° 29.850 E 023° 45.600")).toBeOnTheScreen();
+  answer("1778");
+  const changed = screen.getAllByLabelText(/^Tile .*changed/).map((tile) => tile.props.accessibilityLabel);
+  expect(changed).toEqual(["Tile D is 8, changed", "Tile K is 9, filled in, changed"]);
+  answer("?");
+  expect(screen.getByTestId("result")).toHaveTextContent("Type the answer, and its digits become the key.");
+});
+
+test("a carried point is shown only once it is asked for, and only for that answer", async () => {
+  await openTool(GadeView, { answer: "1779", formula: "N 61° 29.(d*200) E 023° 45.600" });
+  expect(screen.queryByText("Open in Maps")).toBeNull();
+  fireEvent.press(screen.getByText("Use the carried point"));
+  expect(screen.getByText("N 61° 30.800 E 023° 45.600")).toBeOnTheScreen();
+  answer("1778");
+  expect(screen.queryByText("Open in Maps")).toBeNull();
+});
