@@ -10,6 +10,19 @@ const open = (page: Page, answer: string, formula: string) =>
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 const answerOf = (page: Page) => page.getByRole("textbox", { name: "Answer" });
 
+/** How many places across the row tile A passes through when an answer with a smaller digit pushes it to B. */
+async function stopsOfFirstTile(page: Page, digit: number, answer: string) {
+  await expect(button(page, `Tile A is ${digit}`)).toBeVisible();
+  const tile = page.getByTestId("tile A");
+  const across = (transform: string) => transform.split(" ")[0];
+  const start = across(await tile.evaluate((node: HTMLElement) => node.style.transform));
+  const transforms = await transformsAfter(tile, async () => {
+    await answerOf(page).fill(answer);
+    await expect(button(page, `Tile B is ${digit}`)).toBeVisible();
+  });
+  return new Set(transforms.map(across).filter((stop) => stop !== start)).size;
+}
+
 test.use({ permissions: ["geolocation"], geolocation: { latitude: 61.4885, longitude: 23.76, accuracy: 5 } });
 
 test("a typed answer becomes the final, and a slot traces its digit back", async ({ page }) => {
@@ -19,9 +32,7 @@ test("a typed answer becomes the final, and a slot traces its digit back", async
   await expect(result).not.toContainText("°");
 
   await answerOf(page).pressSequentially("977");
-  expect(
-    (await transformsAfter(page.getByTestId("tile A"), () => page.keyboard.type("1"))).length,
-  ).toBeGreaterThan(1);
+  expect(await stopsOfFirstTile(page, 7, "9771")).toBeGreaterThan(1);
   await expect(page.getByText("4 digits", { exact: true })).toBeVisible();
   await expect(result.getByText("N 61° 29.850 E 023° 45.600")).toBeInViewport();
   await expect(result).toContainText(/1\.00 km from you.*Digit sum51.*Digital root6.*A=1 B=7 C=7 D=9 E=0/);
@@ -64,7 +75,7 @@ test("under reduced motion tiles jump, and 30 digits fit a small screen with lar
   await page.setViewportSize({ width: 320, height: 640 });
   await doubleTextSize(page);
   await open(page, "9", FORMULA);
-  expect(await transformsAfter(page.getByTestId("tile A"), () => answerOf(page).fill("91"))).toHaveLength(1);
+  expect(await stopsOfFirstTile(page, 9, "91")).toBe(1);
 
   await answerOf(page).fill("221968010719871102199412344321");
   await expect(page.getByTestId("result")).toContainText("The last 2 digits get no letter");

@@ -1,9 +1,9 @@
-import { getStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "@/src/components/ui/button";
 import { Field } from "@/src/components/ui/field";
 import { IconButton } from "@/src/components/ui/icon-button";
+import { pastedText } from "@/src/features/notices/notices.actions";
 import { toast } from "@/src/features/notices/notices.store";
 import { formatDmm } from "@/src/lib/geo/format";
 import { parseCoordinate } from "@/src/lib/geo/parse-coordinate";
@@ -42,7 +42,7 @@ export function CoordinateField({ label, value, onChangeText }: CoordinateFieldP
   }
 
   async function paste() {
-    const text = (await getStringAsync().catch(() => "")).trim();
+    const text = await pastedText();
     if (text) fill(text, "Pasted");
     else toast("Nothing to paste. Copy a coordinate first");
   }

@@ -1,5 +1,4 @@
-import { getStringAsync } from "expo-clipboard";
-import { copyText } from "@/src/features/notices/notices.actions";
+import { copyText, pastedText } from "@/src/features/notices/notices.actions";
 import { toast } from "@/src/features/notices/notices.store";
 import { useTool, type ToolForm } from "@/src/features/tools/tools.hooks";
 import { storedInputs } from "@/src/features/tools/tools.store";
@@ -64,7 +63,7 @@ export function useCaesar() {
         shift: asInput({ ...turn, decoding: !turn.decoding }),
       }),
     async paste() {
-      const pasted = (await getStringAsync().catch(() => "")).trim();
+      const pasted = await pastedText();
       if (pasted) replace({ ...inputs, text: pasted }, "Pasted");
       else toast("Nothing to paste. Copy a hint first");
     },

@@ -1,4 +1,4 @@
-import { setStringAsync } from "expo-clipboard";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { haptics } from "@/src/services/haptics";
 import { openInMaps } from "@/src/services/maps-link";
@@ -10,6 +10,9 @@ export async function copyText(text: string): Promise<void> {
   haptics.tap();
   toast("Copied", { tone: "success" });
 }
+
+/** What is on the clipboard; nothing if it cannot be read. */
+export const pastedText = async (): Promise<string> => (await getStringAsync().catch(() => "")).trim();
 
 /** Opens the maps app, or says that there is none. */
 export function showInMaps(point: Coordinate, name?: string): void {

@@ -1,6 +1,11 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 import { Tappable } from "@/src/components/ui/tappable";
 import { CELL, type Box } from "@/src/lib/ciphers/gade-layout";
@@ -64,9 +69,11 @@ export function KeyTile({ cell, origin, ...flags }: KeyTileProps) {
   const [width, height] = [CELL.faceWidth * scale, CELL.faceHeight * scale];
   const goalX = cell.x + (cell.width - width) / 2;
   const goalY = cell.y + CELL.label * scale;
-  const x = useSharedValue(origin ? origin.x + (origin.width - width) / 2 : goalX);
-  const y = useSharedValue(origin ? origin.y + (origin.height - height) / 2 : goalY);
-  const grown = useSharedValue(0.4);
+  const isStill = useReducedMotion();
+  const start = isStill ? undefined : origin;
+  const x = useSharedValue(start ? start.x + (start.width - width) / 2 : goalX);
+  const y = useSharedValue(start ? start.y + (start.height - height) / 2 : goalY);
+  const grown = useSharedValue(isStill ? 1 : 0.4);
   useEffect(() => {
     x.set(withSpring(goalX, SLIDE));
     y.set(withSpring(goalY, SLIDE));
