@@ -114,6 +114,9 @@ test("acceptance check 10: Back asks Save, Discard or Cancel, and Resume restore
   await press(page, "OK");
   await expect(row(page, "Blueberries")).toBeVisible();
   await page.goBack();
+  await press(page, "Cancel");
+  await expect(page).toHaveURL(/play$/);
+  await page.goBack();
   await press(page, "Discard");
   await expect(page.getByRole("button", { name: /^Discarded game/ })).toBeVisible();
   await standAt(page, fromStart(0, 0));
@@ -200,7 +203,7 @@ test("an endless loop is stopped, and the game goes back to its last save", asyn
   await expect(row(page, "Half done")).toHaveCount(0);
 });
 
-test("pocket mode takes two taps to unlock, and the game runs behind it", async ({ page }) => {
+test("the game runs behind pocket mode and the tools, and calls the player back", async ({ page }) => {
   await startSample(page);
   await press(page, "More");
   await expectAccessible(page);
@@ -213,6 +216,12 @@ test("pocket mode takes two taps to unlock, and the game runs behind it", async 
   await expect(button(page, "Confirm")).toBeDisabled();
   await press(page, "Unlock", "Confirm");
   await expect(prompt(page)).toContainText("Hyvää iltaa");
+
+  await press(page, "OK", "OK", "Tools");
+  await standAt(page, SAMPLE_PLACES.grove);
+  await expect(page.getByTestId("toast")).toContainText("The game has a question for you");
+  await press(page, "Open");
+  await expect(prompt(page)).toContainText("Whose twigs");
 });
 
 test("the sample is finished on a practice walk, with the keyboard alone and no GPS", async ({ page }) => {

@@ -1,10 +1,16 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getActionFromState, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import type { StackRoutes } from "./routes";
+import { isPlaying, type StackRoutes } from "./routes";
 import { toolRoute, TOOLS } from "./tool-list";
 
 export const appLinks: LinkingOptions<StackRoutes> = {
   prefixes: [createURL("/")],
+  // Over a game, a cartridge's screens could start a second game or delete this one. With no action the link
+  // resets the stack, which leaves the game in the usual way.
+  getActionFromState: (state, config) =>
+    isPlaying() && state.routes.some(({ name }) => name === "Cartridge" || name === "Play")
+      ? undefined
+      : getActionFromState(state, config),
   config: {
     // A screen opened by its link still has the tabs to go back to.
     initialRouteName: "Tabs",

@@ -27,6 +27,10 @@ export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
 /** For code that navigates from outside a screen. */
 export const navigationRef = createNavigationContainerRef<StackRoutes>();
 
+/** A game is open, on top or under other screens. */
+export const isPlaying = (): boolean =>
+  navigationRef.isReady() && !!navigationRef.getRootState()?.routes.some(({ name }) => name === "Play");
+
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how useNavigation learns our routes

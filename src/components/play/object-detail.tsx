@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { CoordinateText } from "@/src/components/tools/coordinate-text";
 import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
@@ -12,13 +12,17 @@ import type { PlaySession } from "@/src/features/play/play.session";
 import { showList, usePlay } from "@/src/features/play/play.store";
 import { formatDmm } from "@/src/lib/geo/format";
 import type { ObjectView } from "@/src/lib/wherigo/game.types";
-import { space } from "@/src/theme/tokens";
+import { stylesFor } from "@/src/theme/look";
+import { space, systemTextScale } from "@/src/theme/tokens";
 import { CommandButtons } from "./command-buttons";
 import { Guidance } from "./guidance";
 import { MediaPicture } from "./media-picture";
 import { nameOf, statusOf } from "./object-status";
 
+const MOST_PINNED = 2;
+
 export function ObjectDetail({ session, object }: { session: PlaySession; object: ObjectView }) {
+  const styles = useStyles();
   const practice = usePlay((state) => state.practice);
   const { place, description, media, kind } = object;
   const name = nameOf(object);
@@ -36,49 +40,65 @@ export function ObjectDetail({ session, object }: { session: PlaySession; object
       )}
     </>
   );
+  const commands = <CommandButtons session={session} object={object} />;
+  // A few commands stay under the thumb, where a long text cannot hide them.
+  const roomy = useWindowDimensions().height / systemTextScale() >= 560;
+  const pinned =
+    roomy && kind !== "zone" && object.commands.length > 0 && object.commands.length <= MOST_PINNED;
   return (
-    <ScrollView testID="object-detail" contentContainerStyle={styles.detail}>
-      <View style={styles.head}>
-        <IconButton
-          icon="chevron-back"
-          label="Return to the list"
-          onPress={() => showList(usePlay.getState().list)}
-        />
-        <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} variant="title" style={styles.name}>
-            {name}
-          </AppText>
-          {words && <Pill label={words} icon={icon} tone={tone} />}
+    <View testID="object-detail" style={styles.frame}>
+      <ScrollView contentContainerStyle={styles.detail}>
+        <View style={styles.head}>
+          <IconButton
+            icon="chevron-back"
+            label="Return to the list"
+            onPress={() => showList(usePlay.getState().list)}
+          />
+          <View style={styles.titles}>
+            <AppText role="heading" aria-level={2} variant="title" style={styles.name}>
+              {name}
+            </AppText>
+            {words && <Pill label={words} icon={icon} tone={tone} />}
+          </View>
         </View>
-      </View>
-      <View style={styles.body}>
-        {kind === "zone" && way}
-        <MediaPicture cartridgeId={session.cartridgeId} media={media} name={name} maxHeight={180} />
-        {!!description && <CoordinateText reading text={description} />}
-        <CommandButtons session={session} object={object} />
-        {kind !== "zone" && way}
-        {place && (
-          <Card flush>
-            <Row
-              title={formatDmm(place)}
-              style={styles.coordinates}
-              trailing={<CopyButton text={formatDmm(place)} subject="coordinates" />}
-            />
-            <Row
-              icon="map-outline"
-              tone="accent"
-              title="Open in Maps"
-              trailing={null}
-              onPress={() => showInMaps(place, name)}
-            />
-          </Card>
-        )}
-      </View>
-    </ScrollView>
+        <View style={styles.body}>
+          {kind === "zone" && way}
+          <MediaPicture cartridgeId={session.cartridgeId} media={media} name={name} maxHeight={180} />
+          {!!description && <CoordinateText reading text={description} />}
+          {!pinned && commands}
+          {kind !== "zone" && way}
+          {place && (
+            <Card flush>
+              <Row
+                title={formatDmm(place)}
+                style={styles.coordinates}
+                trailing={<CopyButton text={formatDmm(place)} subject="coordinates" />}
+              />
+              <Row
+                icon="map-outline"
+                tone="accent"
+                title="Open in Maps"
+                trailing={null}
+                onPress={() => showInMaps(place, name)}
+              />
+            </Card>
+          )}
+        </View>
+      </ScrollView>
+      {pinned && <View style={styles.commands}>{commands}</View>}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = stylesFor((colors) => ({
+  frame: { flex: 1 },
+  commands: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   detail: { paddingBottom: space.lg },
   head: {
     flexDirection: "row",
@@ -98,4 +118,4 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   body: { gap: space.md, paddingHorizontal: space.lg },
   coordinates: { paddingVertical: space.xs, paddingRight: space.xs },
-});
+}));

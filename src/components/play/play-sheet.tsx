@@ -7,7 +7,7 @@ import { Tappable } from "@/src/components/ui/tappable";
 import { objectById } from "@/src/features/play/play.panel";
 import type { PlaySession } from "@/src/features/play/play.session";
 import { showList, usePlay } from "@/src/features/play/play.store";
-import type { ListName } from "@/src/lib/wherigo/game.types";
+import type { ListName, ObjectView } from "@/src/lib/wherigo/game.types";
 import { coveredProps } from "@/src/services/layer-focus";
 import { stylesFor } from "@/src/theme/look";
 import { corner, systemTextScale, TARGET } from "@/src/theme/tokens";
@@ -24,6 +24,9 @@ const [PEEK, HALF, TALL] = [0, 1, 2];
 const GRIP_HEIGHT = 20;
 /** Room above the tall sheet, for the GPS chip and a prompt's reminder. */
 const MAP_SLIVER = 116;
+
+const needsRoom = ({ media, commands, description }: ObjectView) =>
+  media !== undefined || commands.length > 1 || description.length * systemTextScale() > 80;
 
 /** The sheet gives its handle no props of ours. */
 const HeadContext = createContext({ index: HALF, onHeight: (_height: number) => {} });
@@ -51,18 +54,24 @@ export function PlaySheet({ session, stageHeight, onCover }: PlaySheetProps) {
   useEffect(() => onCover(covered), [covered, onCover]);
 
   // A thing is read and handled, so it gets room. A place is walked to, so the map stays.
+  const listIndex = useRef<number>(undefined);
   const showWhatWasCalled = useEffectEvent(() => {
-    const wanted = detail && detail.kind !== "zone" && detail.media !== undefined ? TALL : HALF;
-    if (detail || index === PEEK) sheet.current?.snapToIndex(wanted);
+    const open = Math.max(index, HALF);
+    if (!detail) return sheet.current?.snapToIndex(open);
+    listIndex.current ??= open;
+    sheet.current?.snapToIndex(detail.kind === "zone" ? HALF : needsRoom(detail) ? TALL : open);
   });
   useEffect(() => {
     if (sheetCalls > 0) showWhatWasCalled();
   }, [sheetCalls]);
 
+  // A list that the player had raised stays raised.
   const hasDetail = !!detail;
   const giveMapBack = useEffectEvent(() => index === TALL && sheet.current?.snapToIndex(HALF));
   useEffect(() => {
-    if (!hasDetail) giveMapBack();
+    if (hasDetail) return;
+    if (listIndex.current === HALF) giveMapBack();
+    listIndex.current = undefined;
   }, [hasDetail]);
 
   // The content is as tall as what shows of it, so that it scrolls to its end at any height of the sheet.

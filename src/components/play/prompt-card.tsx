@@ -18,12 +18,12 @@ const SETTLING_MS = 300;
 export function PromptCard({ session, prompt }: { session: PlaySession; prompt: Prompt }) {
   const canReplay = usePlay((state) => state.canReplay);
   const { id, text, media, kind } = prompt;
-  const answers = usePlay((state) => state.answers);
-  const [settledAfter, setSettledAfter] = useState<number>();
+  const page = usePlay((state) => state.promptCalls);
+  const [settledPage, setSettledPage] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(() => setSettledAfter(answers), SETTLING_MS);
+    const timer = setTimeout(() => setSettledPage(page), SETTLING_MS);
     return () => clearTimeout(timer);
-  }, [answers]);
+  }, [page]);
 
   // The card itself takes the focus when it opens; this reads out each later page.
   const [firstId] = useState(id);
@@ -40,7 +40,7 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
   return (
     <Dialog
       title={kind === "message" ? "Message" : "Question"}
-      page={answers}
+      page={page}
       onDismiss={setAside}
       headAction={
         <>
@@ -67,7 +67,7 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
         </>
       }
       actions={
-        <View style={[styles.answers, settledAfter !== answers && styles.settling]}>
+        <View style={[styles.answers, settledPage !== page && styles.settling]}>
           {prompt.kind === "text" ? (
             <TextAnswer onAnswer={answer} />
           ) : (

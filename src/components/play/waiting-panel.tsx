@@ -44,6 +44,7 @@ export function WaitingPanel({ session, denied, onCover }: WaitingPanelProps) {
 function Reason({ session, denied }: Omit<WaitingPanelProps, "onCover">) {
   const phase = usePlay((state) => state.phase);
   const failure = usePlay((state) => state.failure);
+  const resuming = usePlay((state) => !!state.savedPlace);
   const accuracyM = usePlay((state) => state.position?.accuracyM);
 
   if (failure) {
@@ -64,6 +65,16 @@ function Reason({ session, denied }: Omit<WaitingPanelProps, "onCover">) {
       <LocationDenied reason="A cartridge is played by walking, so it needs your position. Play and its timers are paused until you allow it. Your position stays on this device." />
     );
   if (phase !== "locating") return <Loading label="Opening the cartridge…" />;
+  if (resuming)
+    return (
+      <EmptyState
+        icon="radio-outline"
+        title="Finding your position"
+        hint="Your game goes on as soon as the GPS has a good fix. Open sky helps."
+      >
+        <Button kind="outline" label="Resume where I left off" onPress={() => session.startNow()} />
+      </EmptyState>
+    );
   if (accuracyM === undefined)
     return <Loading label="The game begins as soon as your position is known. Open sky helps." />;
   return (
@@ -72,11 +83,7 @@ function Reason({ session, denied }: Omit<WaitingPanelProps, "onCover">) {
       title="Your position is still rough"
       hint={`It is known to ±${formatDistance(accuracyM)}, and the cartridge may lay out its places round it. The game begins when it improves.`}
     >
-      <Button
-        kind="outline"
-        label="Start anyway"
-        onPress={() => session.startIfLocated({ evenIfRough: true })}
-      />
+      <Button kind="outline" label="Start anyway" onPress={() => session.startNow()} />
     </EmptyState>
   );
 }

@@ -1,9 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- the importer is loaded on first use */
 import { addEventListener, getInitialURL } from "expo-linking";
 import { toast } from "@/src/features/notices/notices.store";
-import { navigationRef } from "@/src/navigation/routes";
+import { isPlaying, navigationRef } from "@/src/navigation/routes";
 
-const isPlaying = () => navigationRef.getRootState()?.routes.some(({ name }) => name === "Play");
 const isFree = () => navigationRef.isReady() && !isPlaying();
 
 const untilFree = () =>
@@ -20,7 +19,7 @@ const untilFree = () =>
 async function receive(url: string | null) {
   if (!url || !/^(file|content):/.test(url)) return;
   // The file could replace the very cartridge that is being played.
-  if (navigationRef.isReady() && isPlaying()) toast("The file will be imported when you leave the game");
+  if (isPlaying()) toast("The file will be imported when you leave the game");
   await untilFree();
   navigationRef.navigate("Tabs", { screen: "Cartridges" }, { pop: true });
   const { importOutsideFile }: typeof import("./cartridges.actions") = require("./cartridges.actions");

@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useRef, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { courseBetween } from "@/src/lib/geo/sphere";
 import type { ObjectId, ObjectView, ZoneRange } from "@/src/lib/wherigo/game.types";
+import { useCallsFromGame } from "./play.calls";
 import { takeRequestedOpening } from "./play.launch";
 import { leaveGame } from "./play.leaving";
 import { PlaySession } from "./play.session";
@@ -17,6 +18,7 @@ export function usePlaySession(cartridgeId: string, isSample: boolean): PlaySess
   const closing = usePlay(
     (state) => state.closing && !state.view?.prompt && !state.completionDue && !state.cover,
   );
+  const focused = useIsFocused();
   const deciding = useRef(false);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -36,10 +38,10 @@ export function usePlaySession(cartridgeId: string, isSample: boolean): PlaySess
   });
 
   useEffect(() => {
-    if (!closing) return;
-    usePlay.setState({ closing: false });
-    navigation.goBack();
-  }, [closing, navigation]);
+    if (closing && focused) navigation.goBack();
+  }, [closing, focused, navigation]);
+
+  useCallsFromGame(cartridgeId, focused);
 
   return session;
 }

@@ -18,13 +18,13 @@ const counted = (count: number, one: string, many: string) =>
   count > 0 ? [`${count} ${count === 1 ? one : many}`] : [];
 
 /** What the player has done since a save, in words. */
-function progressSince(saved: GameView | undefined, view: GameView): string[] {
+function progressSince(saved: GameView, view: GameView): string[] {
   const added = <T extends { id: number }>(list: (of: GameView) => readonly T[]) => {
-    const known = new Set(saved && list(saved).map(({ id }) => id));
+    const known = new Set(list(saved).map(({ id }) => id));
     return list(view).filter(({ id }) => !known.has(id)).length;
   };
   const written = (kind: JournalEntry["kind"]) => {
-    const count = (of?: GameView) => of?.journal.filter((entry) => entry.kind === kind).length ?? 0;
+    const count = (of: GameView) => of.journal.filter((entry) => entry.kind === kind).length;
     return count(view) - count(saved);
   };
   return [
@@ -48,12 +48,12 @@ function progressSince(saved: GameView | undefined, view: GameView): string[] {
   ];
 }
 
-function describeDiscard(point: SavePoint | undefined, view: GameView): string {
-  const what = point
-    ? `what has happened since your last save, ${whenSaved(point.save)}`
-    : "this game, which has not been saved";
-  const progress = progressSince(point?.view, view).join(", ");
-  return `Discard drops ${what}${progress && `: ${progress}`}.`;
+function describeDiscard({ save, view: saved, isLatest }: SavePoint, view: GameView): string {
+  const done = progressSince(saved, view).join(", ");
+  const progress = done && `: ${done}`;
+  if (!save) return `Discard drops this game, which has not been saved${progress}.`;
+  if (isLatest) return `Discard drops what has happened since your last save, ${whenSaved(save)}${progress}.`;
+  return `You opened the save from ${whenSaved(save)}. Save makes this the game that Resume continues. Discard drops what has happened since${progress}.`;
 }
 
 /** The Save button. Whether the game was saved. */
@@ -68,31 +68,39 @@ export async function saveGame(session: PlaySession): Promise<boolean> {
   return false;
 }
 
+/** Whether the player goes on leaving. */
+async function askAboutProgress(session: PlaySession, point: SavePoint, view: GameView) {
+  const choice = await ask({
+    title: "Save before leaving?",
+    message: describeDiscard(point, view),
+    choices: [
+      { value: "save", label: "Save" },
+      { value: "discard", label: "Discard", danger: true },
+    ],
+  });
+  return choice === "discard" || (choice === "save" && (await saveGame(session)));
+}
+
 /** Settles what becomes of unsaved progress, and ends the game. False if the player stays. */
 export async function leaveGame(session: PlaySession): Promise<boolean> {
   const { runner } = session;
-  const { view } = usePlay.getState();
+  const { view, closing } = usePlay.getState();
+  usePlay.setState({ closing: false });
   // A broken game cannot be saved, and its recovery save is the way back in.
-  if (!runner || !view || runner.broken) return true;
-  session.hold(true);
-  if (runner.saver.unsaved) {
-    const choice = await ask({
-      title: "Save before leaving?",
-      message: describeDiscard(runner.saver.point, view),
-      choices: [
-        { value: "save", label: "Save" },
-        { value: "discard", label: "Discard", danger: true },
-      ],
-    });
-    if (!choice || (choice === "save" && !(await saveGame(session)))) {
+  if (runner && view && !runner.broken) {
+    session.hold(true);
+    // The cartridge has said to save, so reading its farewell raises no question.
+    if (closing && runner.saver.unsaved) await runner.saver.save("checkpoint");
+    if (runner.saver.unsaved && !(await askAboutProgress(session, runner.saver.point, view))) {
       session.hold(false);
       return false;
     }
+    if (!(await runner.saver.returnToLastSave()))
+      toast("A copy of the discarded game could not be kept", { tone: "danger" });
+    else if (closing) toast("The cartridge saved your game and closed it");
+    runner.end();
   }
-  if (!(await runner.saver.returnToLastSave()))
-    toast("There was no room to keep a copy of the discarded game", { tone: "danger" });
-  runner.end();
-  if (resumable(await listSaves(session.cartridgeId).catch(() => [])).length === 0)
-    markUnplayed(session.cartridgeId);
+  const saves = await listSaves(session.cartridgeId).catch(() => undefined);
+  if (saves && resumable(saves).length === 0) markUnplayed(session.cartridgeId);
   return true;
 }

@@ -11,8 +11,8 @@ import {
 } from "@/src/features/saves/saves.storage";
 import type { SaveFile } from "@/src/features/saves/saves.types";
 import { whenSaved } from "@/src/features/saves/saves.words";
-import { restoreGame, startGame } from "@/src/lib/wherigo/game";
-import type { Fix, GameHost, GameProgram, OpenedGame } from "@/src/lib/wherigo/game.types";
+import { checkSave, startGame } from "@/src/lib/wherigo/game";
+import type { CheckedSave, Fix, GameHost, GameProgram, OpenedGame } from "@/src/lib/wherigo/game.types";
 import { SaveError } from "@/src/lib/wherigo/save-error";
 import type { SavePoint } from "./play.saver";
 import type { Opening, OpeningFailure } from "./play.types";
@@ -29,42 +29,53 @@ export interface GameSource {
   cartridgeId: string;
   program: GameProgram;
   /** Unset for a new game. */
-  from?: { save: SaveFile; data: string };
+  from?: CheckedSave & { save: SaveFile };
 }
 
-/** Reads all that opening needs, while the GPS is still looking for a position. */
-export async function readSource(cartridgeId: string, opening: Opening): Promise<GameSource> {
-  const program = await loadProgram(cartridgeId);
-  const save =
-    opening === "latest"
-      ? resumable(await listSaves(cartridgeId))[0]
-      : opening === "new"
-        ? undefined
-        : opening;
-  return { cartridgeId, program, from: save && { save, data: (await readSave(save)) ?? "" } };
+const UNREADABLE: OpeningFailure = {
+  title: "This cartridge could not be read",
+  detail: "Its file is missing or damaged. Import it again; choosing Replace keeps your saves.",
+};
+
+/** Reads and checks all that opening needs, while the GPS is still looking for a position. */
+export async function readSource(
+  cartridgeId: string,
+  opening: Opening,
+): Promise<GameSource | OpeningFailure> {
+  const program = await loadProgram(cartridgeId).catch(() => undefined);
+  if (!program) return UNREADABLE;
+  let save = typeof opening === "string" ? undefined : opening;
+  try {
+    if (opening === "latest") [save] = resumable(await listSaves(cartridgeId));
+    const from = save && { save, ...checkSave(program, (await readSave(save)) ?? "") };
+    return { cartridgeId, program, from };
+  } catch (error) {
+    return explainFailure(error, save);
+  }
 }
 
 /** Opens the game, after making safe whatever an earlier one left. Rejects with a `SaveError` or a storage error. */
 export async function openGame(
   { cartridgeId, program, from }: GameSource,
   fix: Fix,
-): Promise<OpenedGame & { point?: SavePoint }> {
+): Promise<OpenedGame & { point: SavePoint }> {
   if (!from) {
     await adoptRecovery(cartridgeId);
     await keepLatestSave(cartridgeId, "dropped");
-    return startGame(program, host, fix);
+    const opened = startGame(program, host, fix);
+    return { ...opened, point: { view: opened.view, isLatest: false } };
   }
-  const opened = restoreGame(program, host, from.data, fix);
+  const opened = from.restore(host, fix);
   const wasLatest = resumable(await listSaves(cartridgeId))[0]?.serial === from.save.serial;
-  // With storage full, the newest game still opens, and counts as unsaved.
-  const latest = await (wasLatest
-    ? adoptRecovery(cartridgeId).catch(() => undefined)
-    : adoptRecovery(cartridgeId));
+  const adopted = await adoptRecovery(cartridgeId).catch((error: unknown) => {
+    // With storage full, the newest game still opens, and counts as unsaved.
+    if (!wasLatest) throw error;
+  });
+  const latest = wasLatest && adopted;
+  // A place reached while the game was closed is progress that the save lacks.
   const movedOn = opened.effects.some(({ type }) => type === "entered");
-  return {
-    ...opened,
-    point: latest && wasLatest && !movedOn ? { save: latest, view: opened.view } : undefined,
-  };
+  const view = movedOn ? { ...opened.view, progress: -1 } : opened.view;
+  return { ...opened, point: { save: latest || from.save, view, isLatest: !!latest } };
 }
 
 const SAVE_FAULTS: Record<SaveError["kind"], string> = {
@@ -75,22 +86,13 @@ const SAVE_FAULTS: Record<SaveError["kind"], string> = {
 };
 
 /** Says why a game did not open, and finds the save before a bad one. */
-export async function explainFailure(
-  error: unknown,
-  source: GameSource | undefined,
-): Promise<OpeningFailure> {
-  if (!source)
-    return {
-      title: "This cartridge could not be read",
-      detail: "Its file is missing or damaged. Import it again; choosing Replace keeps your saves.",
-    };
-  if (!(error instanceof SaveError) || !source.from)
+export async function explainFailure(error: unknown, save: SaveFile | undefined): Promise<OpeningFailure> {
+  if (!(error instanceof SaveError) || !save)
     return {
       title: "The game could not be opened",
       detail:
-        "Your saved game has to be kept first, and the device's storage may be full. Free some space and try again.",
+        "Your saves could not be read or kept, and the device's storage may be full. Free some space and try again.",
     };
-  const { save } = source.from;
   if (error.kind === "damaged") await setSaveAside(save).catch(() => undefined);
   const older = (await listSaves(save.cartridgeId).catch(() => [])).filter(
     ({ serial }) => serial < save.serial,

@@ -1,15 +1,19 @@
 import type {
   GameCommand,
+  GameEffect,
   GameStep,
   GameView,
   ListName,
   ObjectId,
   ObjectView,
+  Prompt,
 } from "@/src/lib/wherigo/game.types";
 import { withList } from "./play.store";
 import type { PlayState } from "./play.types";
 
 const LISTS = { locations: "zones", items: "items", inventory: "inventory", tasks: "tasks" } as const;
+/** What a timer shows again within this time is a countdown, a slide show or a reminder, and no news. */
+const REPEAT_MS = 10_000;
 const FARTHER_THAN_ANYWHERE_M = 1e8;
 
 /** What a player would notice in a list. A zone that only moves, or is walked into, is no news. */
@@ -41,12 +45,49 @@ const closedInStep = (id: ObjectId | undefined, before: GameView | undefined, af
 const isListed = (view: GameView | undefined, id: ObjectId | undefined) =>
   !!view && [view.items, view.inventory].some((things) => things.some((thing) => thing.id === id));
 
-/** How the sheet and the prompt follow a step of the game. */
-export function panelAfter(
+/** A command's type, or "beat" for a tick after which a timer is still running. */
+export type StepCause = GameCommand["type"] | "beat";
+
+const controlsOf = (prompt: Prompt | undefined) =>
+  prompt &&
+  (prompt.kind === "text" ? "" : (prompt.kind === "choice" ? prompt.choices : prompt.buttons).join("\n"));
+
+/** A timer that replaces its prompt again and again must neither trap the player nor wipe what they type. */
+function promptAfter(state: PlayState, prompt: Prompt | undefined, cause?: StepCause): Partial<PlayState> {
+  const now = Date.now();
+  const repeated =
+    cause === "beat" &&
+    now - state.promptAt < REPEAT_MS &&
+    controlsOf(prompt) === controlsOf(state.view?.prompt);
+  return {
+    promptAt: now,
+    promptAside: repeated && state.promptAside,
+    promptCalls: state.promptCalls + Number(!!prompt && !repeated),
+    draft: cause !== "answer" && prompt?.kind === "text" ? state.draft : "",
+  };
+}
+
+/** Nor may a timer that keeps showing one screen drag the player back to it. */
+function screenAfter(
   state: PlayState,
-  { view, effects }: GameStep,
-  cause?: GameCommand["type"],
-): PlayState {
+  { screen }: Extract<GameEffect, { type: "screen" }>,
+  { detail }: GameView,
+  cause?: StepCause,
+): Partial<PlayState> {
+  const screenCall = { key: screen === "detail" ? `${detail?.id}` : screen, at: Date.now() };
+  const last = state.screenCall;
+  if (cause === "beat" && last?.key === screenCall.key && screenCall.at - last.at < REPEAT_MS)
+    return { screenCall };
+  if (screen === "main") return { screenCall, detailId: undefined };
+  const shown =
+    screen === "detail"
+      ? { detailId: detail?.id, chosenId: detail?.place ? detail.id : state.chosenId }
+      : withList(state, screen);
+  return { ...shown, screenCall, sheetCalls: state.sheetCalls + 1 };
+}
+
+/** How the sheet and the prompt follow a step of the game. */
+export function panelAfter(state: PlayState, { view, effects }: GameStep, cause?: StepCause): PlayState {
   const before = state.view;
   let next: PlayState = { ...state, view };
 
@@ -57,16 +98,7 @@ export function panelAfter(
 
   for (const effect of effects) {
     if (effect.type === "entered" && effect.id === next.chosenId) next.chosenId = undefined;
-    if (effect.type !== "screen") continue;
-    if (effect.screen === "main") next.detailId = undefined;
-    else if (effect.screen !== "detail") next = { ...next, ...withList(next, effect.screen) };
-    else if (view.detail)
-      next = {
-        ...next,
-        detailId: view.detail.id,
-        chosenId: view.detail.place ? view.detail.id : next.chosenId,
-      };
-    if (effect.screen !== "main") next.sheetCalls++;
+    if (effect.type === "screen") next = { ...next, ...screenAfter(next, effect, view, cause) };
   }
 
   const inView = next.detailId === undefined ? next.list : undefined;
@@ -75,13 +107,9 @@ export function panelAfter(
   );
   if (marked.join() !== next.marked.join()) next.marked = marked;
 
-  if (view.prompt?.id !== before?.prompt?.id) {
-    // A timer that replaces its prompt again and again must neither trap the player nor wipe what they type.
-    next.promptAside = state.promptAside && cause === "tick" && !!view.prompt;
-    if (cause === "answer") next.answers++;
-    if (cause === "answer" || view.prompt?.kind !== "text") next.draft = "";
-  }
-  return next;
+  return view.prompt?.id === before?.prompt?.id
+    ? next
+    : { ...next, ...promptAfter(state, view.prompt, cause) };
 }
 
 /** A list in the order that the sheet shows it: open places by distance, then closed ones; tasks to do, then done. */

@@ -10,13 +10,10 @@ export const usePlayPrefs = createPersistedStore({
     toldOfBackgroundPause: v.boolean(),
     /** Counts for the sample cartridge alone. */
     practiceWalk: v.boolean(),
-    /** Where the sample's player last stood. */
-    practiceSpot: v.object({ lat: v.number(), lon: v.number() }),
   },
   initial: {
     muted: false,
     toldOfBackgroundPause: false,
     practiceWalk: false,
-    practiceSpot: { lat: 61.4975, lon: 23.76 },
   },
 });

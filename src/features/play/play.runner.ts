@@ -25,7 +25,7 @@ export class Runner {
   constructor(
     private readonly cartridgeId: string,
     private readonly game: Game,
-    point: SavePoint | undefined,
+    point: SavePoint,
   ) {
     this.saver = new Saver(cartridgeId, game, (step) => this.follow(step), point);
     this.speaker = new Speaker(cartridgeId, () =>
@@ -46,13 +46,12 @@ export class Runner {
   follow(step: GameStep, cause?: GameCommand["type"]): void {
     if (this.stopped) return;
     const before = usePlay.getState();
-    usePlay.setState({ ...panelAfter(before, step, cause), unsaved: this.saver.unsaved }, true);
-    if (
-      step.view.prompt &&
-      step.view.prompt.id !== before.view?.prompt?.id &&
-      (cause === "fix" || cause === "tick")
-    )
-      this.nudge();
+    const beating = cause === "tick" && this.game.nextTickInMs() !== undefined;
+    const after = panelAfter(before, step, beating ? "beat" : cause);
+    usePlay.setState({ ...after, unsaved: this.saver.unsaved }, true);
+    const unasked = cause === "fix" || cause === "tick";
+    const reached = after.cover === "pocket" && step.effects.some(({ type }) => type === "entered");
+    if (reached || (unasked && after.promptCalls > before.promptCalls)) this.nudge();
 
     // Problems come first: a save that the same event asked for must not pass for the one before the error.
     for (const effect of step.effects) if (effect.type === "problem") this.meet(effect.problem);

@@ -25,7 +25,7 @@ const STORY = `
   button("slip", function() item("half", Player); error("oops") end)
   button("recurse", function() item("half", Player); local function f() return 1 + f() end; f() end)
   button("win", function() cart.Complete = true end)
-  button("quit", function() Wherigo.Command("SaveClose") end)
+  button("quit", function() Wherigo.MessageBox { Text = "Bye" }; Wherigo.Command("SaveClose") end)
   button("trap", function() function cart:OnSync() local function f() return 1 + f() end; f() end end)
   zone("Far", 500)`;
 
@@ -63,10 +63,10 @@ test("after the app is killed, the recovery continues and becomes a real save", 
   expect(state().unsaved).toBe(false);
 });
 
-test("going to the background saves at once", async () => {
+test.each(["background", "inactive"])("becoming %s saves at once", async (appState) => {
   await savedWithOneCoin();
   await tap("dig");
-  mockDevice.onAppState("background");
+  mockDevice.onAppState(appState);
   await pass(0);
   kill();
   await open(STORY);
@@ -95,6 +95,43 @@ test("Cancel stays, and Discard returns to the last save and keeps one copy", as
   await pass(50);
   expect(coins()).toEqual(["coin 1", "coin 2"]);
   expect(state().unsaved).toBe(true);
+});
+
+test("a timer that only keeps time causes no writes and no question", async () => {
+  await open(`local seconds = 0
+    local clock = Wherigo.ZTimer { Cartridge = cart, Type = "Interval", Duration = 1 }
+    function clock:OnTick() seconds = seconds + 1 end
+    function cart:OnStart() clock:Start() end`);
+  await saveGame(session);
+  await pass(60_000);
+  expect(await savedKinds()).toEqual(["user"]);
+  expect(await leave()).toMatchObject({ left: true, asked: undefined });
+});
+
+test("a game discarded by mistake outlives a look at an earlier save and at a new game", async () => {
+  await open(STORY);
+  await tap("dig");
+  await leave("Discard");
+  await open(STORY);
+  await leave("Discard");
+  const [discarded] = await listSaves("c");
+  await open(STORY, discarded);
+  expect(coins()).toEqual(["coin 1"]);
+  expect((await leave("Discard")).asked.message).toMatch(/^You opened the save from today/);
+  expect(await listSaves("c")).toEqual([discarded]);
+});
+
+test("a game resumed in a new place names its last save, and only asks about what is new", async () => {
+  await savedWithOneCoin();
+  await leave();
+  await open(STORY, "latest", { fix: { lat: 61.502 } });
+  expect((await leave("Discard")).asked.message).toMatch(/since your last save, today at [\d:]+\.$/);
+});
+
+test("a cartridge that fails at its start stays new", async () => {
+  await open(`error("no start")`);
+  await leave();
+  expect(findCartridge("c").status).toBe("new");
 });
 
 test("discarding the only game makes the cartridge new again", async () => {
@@ -225,4 +262,8 @@ test("the cartridge can save and close the game, but only if the save is written
   memoryFiles.full = false;
   await tap("quit");
   expect(state()).toMatchObject({ closing: true, unsaved: false });
+  session.runner.send({ type: "answer", promptId: state().view.prompt.id, answer: 0 });
+  expect(await leave()).toMatchObject({ left: true, asked: undefined });
+  await open(STORY);
+  expect(state().view.prompt).toBeUndefined();
 });

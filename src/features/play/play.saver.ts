@@ -14,10 +14,13 @@ import type { PlayState } from "./play.types";
 const RECOVERY_DELAY_MS = 250;
 const RECOVERY_GAP_MS = 5000;
 
-/** The last real save, and the game as it stood then. */
+/** The game as it last stood in a save, or at its start. */
 export interface SavePoint {
-  save: SaveFile;
+  /** Unset for a new game. */
+  save?: SaveFile;
   view: GameView;
+  /** It is the real save that Resume opens. */
+  isLatest: boolean;
 }
 
 /** Knows whether a game is saved, and writes its saves. */
@@ -32,11 +35,15 @@ export class Saver {
     private readonly game: Game,
     /** Takes what the cartridge's `OnSync` did. */
     private readonly onSynced: (step: GameStep) => void,
-    public point: SavePoint | undefined,
+    public point: SavePoint,
   ) {}
 
   get unsaved(): boolean {
-    return this.game.view.progress !== this.point?.view.progress;
+    return !this.point.isLatest || this.changed;
+  }
+
+  private get changed() {
+    return this.game.view.progress !== this.point.view.progress;
   }
 
   /** Call after each step: a change is followed by a recovery save. */
@@ -88,7 +95,9 @@ export class Saver {
 
   /** Ends the game at its last real save, keeping one copy of anything later. Whether that copy was written. */
   async returnToLastSave(): Promise<boolean> {
-    const kept = !this.unsaved || !!(await this.write("dropped"));
+    // A game that was only looked at must not take the place of one that was discarded before.
+    const onlyCopy = this.changed || this.point.save?.kind === "recovery";
+    const kept = !onlyCopy || !!(await this.write("dropped"));
     this.stop();
     await removeRecoveries(this.cartridgeId).catch(() => undefined);
     return kept;
@@ -112,7 +121,7 @@ export class Saver {
       const { data, ...step } = this.game.save({ sync });
       const writing = writeSave(this.cartridgeId, kind, data);
       if (sync || step.effects.length > 0) this.onSynced(step);
-      point = { save: await writing, view: step.view };
+      point = { save: await writing, view: step.view, isLatest: true };
     } catch (error) {
       saveFailure = error instanceof SaveError ? "cartridge" : "storage";
       if (error instanceof SaveError && error.problem)

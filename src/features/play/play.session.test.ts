@@ -1,5 +1,16 @@
 import { Vibration } from "react-native";
-import { leave, mockDevice, open, pass, question, session, state, tap, walk } from "./testing/table";
+import {
+  inventory,
+  leave,
+  mockDevice,
+  open,
+  pass,
+  question,
+  session,
+  state,
+  tap,
+  walk,
+} from "./testing/table";
 
 // The table's mocks must be in place before these load.
 const { usePlayPrefs } = require("./play.prefs");
@@ -64,11 +75,60 @@ test("losing the location permission pauses timers until it is granted again", a
 test("a new game waits for a good fix unless told not to, and a rough fix enters no zone", async () => {
   await open(WALK, "latest", { fix: { accuracyM: 400 } });
   expect(state().phase).toBe("locating");
-  session.startIfLocated({ evenIfRough: true });
+  session.startNow();
   await walk(0);
   expect(state().phase).toBe("playing");
   await walk(100, { accuracyM: 400 });
   expect(entered()).toBe(false);
+});
+
+const TRAP = `zone("Here", 0, { OnExit = function() log("left") end }) zone("There", 300)`;
+
+test("a rough fix on waking moves no game out of its zone", async () => {
+  await open(TRAP);
+  mockDevice.onAppState("background");
+  await pass(60_000);
+  mockDevice.onAppState("active");
+  question().settle();
+  await walk(300, { accuracyM: 400 });
+  await leave("Save");
+  await open(TRAP, "latest", { fix: { lat: 61.51, accuracyM: 2000 } });
+  expect(state().phase).toBe("locating");
+  await walk(0);
+  expect(state()).toMatchObject({ phase: "playing", view: { statusText: "" } });
+});
+
+test("a saved game can go on with no fix, from where it stood", async () => {
+  await open(TRAP);
+  await walk(200);
+  await leave("Save");
+  await open(TRAP, "latest", { fix: { at: 0 } });
+  session.startNow();
+  await pass(50);
+  await walk(300, { accuracyM: 400 });
+  expect(state().position).toBeUndefined();
+  expect(state().view.ranges.get(state().view.zones[1].id).distanceM).toBeCloseTo(90, 0);
+});
+
+test("a practice walk goes on from the place of its save, not of what was discarded", async () => {
+  usePlayPrefs.setState({ practiceWalk: true });
+  await open(WALK, "latest", { sample: true });
+  await leave("Save");
+  await open(WALK, "latest", { sample: true });
+  session.walkTo(state().view.zones[0].place);
+  expect(inventory()).toEqual(["acorn"]);
+  await leave("Discard");
+  await open(WALK, "latest", { sample: true });
+  expect(inventory()).toEqual([]);
+});
+
+test("a zone reached while the player decides is entered when they stay", async () => {
+  await open(WALK);
+  session.hold(true);
+  await walk(100);
+  expect(entered()).toBe(false);
+  session.hold(false);
+  expect(entered()).toBe(true);
 });
 
 test("only the sample can be walked from a desk", async () => {
@@ -109,6 +169,37 @@ test("a timer that asks again and again neither reopens its question nor wipes t
   await pass(3000);
   expect(state().view.prompt.id).not.toBe(first);
   expect(state()).toMatchObject({ promptAside: true, draft: "Väi" });
+});
+
+test("a countdown stays aside and is felt once, but its end comes back", async () => {
+  await open(`local left = 4
+    local clock = Wherigo.ZTimer { Cartridge = cart, Type = "Interval", Duration = 1 }
+    function clock:OnTick()
+      left = left - 1
+      if left == 0 then clock:Stop() end
+      Wherigo.MessageBox { Text = left }
+    end
+    function cart:OnStart() clock:Start() end`);
+  const vibrate = jest.spyOn(Vibration, "vibrate").mockClear();
+  showCover("pocket");
+  await pass(1000);
+  setPromptAside(true);
+  await pass(2000);
+  expect([state().promptAside, vibrate.mock.calls.length]).toEqual([true, 1]);
+  await pass(1000);
+  expect([state().promptAside, vibrate.mock.calls.length]).toEqual([false, 2]);
+});
+
+test("a timer that keeps showing a screen does not drag the player back to it", async () => {
+  await open(`local watch = item("Watch", Player)
+    local clock = Wherigo.ZTimer { Cartridge = cart, Type = "Interval", Duration = 1 }
+    function clock:OnTick() Wherigo.ShowScreen(Wherigo.DETAILSCREEN, watch) end
+    function cart:OnStart() clock:Start() end`);
+  await pass(3000);
+  expect(state()).toMatchObject({ detailId: state().view.inventory[0].id, sheetCalls: 1 });
+  showList("tasks");
+  await pass(30_000);
+  expect(state().detailId).toBeUndefined();
 });
 
 test("sound can be muted and replayed, stops on leaving, and is skipped with one journal line", async () => {

@@ -10,7 +10,7 @@ import {
 } from "@/src/services/location/location-access";
 import type { PositionFix, Stop } from "@/src/services/location/location.types";
 import { explainFailure, openGame, readSource, type GameSource } from "./play.opener";
-import { isRough, watchTrustedPosition } from "./play.position";
+import { isRough, PositionFeed } from "./play.position";
 import { usePlayPrefs } from "./play.prefs";
 import { Runner } from "./play.runner";
 import { FRESH_PLAY, usePlay } from "./play.store";
@@ -19,8 +19,11 @@ import type { Opening } from "./play.types";
 /** Cartridges wait for an accuracy between 1 and 30 m, so a device that gives none is taken to have this. */
 const ASSUMED_ACCURACY_M = 10;
 const PRACTICE_ACCURACY_M = 3;
+const PRACTICE_START: Coordinate = { lat: 61.4975, lon: 23.76 };
 
-const toGameFix = ({ lat, lon, altitudeM, accuracyM = ASSUMED_ACCURACY_M }: PositionFix): Fix => ({
+type Whereabouts = Coordinate & Partial<Fix>;
+
+const toGameFix = ({ lat, lon, altitudeM, accuracyM = ASSUMED_ACCURACY_M }: Whereabouts): Fix => ({
   lat,
   lon,
   altitudeM,
@@ -34,7 +37,7 @@ export class PlaySession {
   private openings = 0;
   private inBackground = false;
   private held = false;
-  private stopFixes?: Stop;
+  private readonly feed = new PositionFeed((fix) => this.move(fix));
   private stops: Stop[] = [];
 
   constructor(
@@ -43,9 +46,11 @@ export class PlaySession {
   ) {}
 
   begin(opening: Opening): void {
-    const appState = AppState.addEventListener("change", (state) =>
-      this.setBackground(state === "background"),
-    );
+    const appState = AppState.addEventListener("change", (state) => {
+      // iOS can end an app from its switcher, where the app is only inactive.
+      if (state === "inactive") this.keepUnsaved();
+      this.setBackground(state === "background");
+    });
     this.stops = [
       () => appState.remove(),
       watchLocationAccess(() => this.review()),
@@ -55,7 +60,7 @@ export class PlaySession {
     ];
     usePlay.setState(FRESH_PLAY, true);
     void this.open(opening);
-    this.setPractice(this.canPractise && usePlayPrefs.getState().practiceWalk, { remember: false });
+    this.moveBy(this.canPractise && usePlayPrefs.getState().practiceWalk ? "taps" : "gps");
   }
 
   /** Puts another game in this one's place. What this one has not written is dropped. */
@@ -64,32 +69,30 @@ export class PlaySession {
     this.runner?.stop();
     this.runner = this.source = undefined;
     usePlay.setState(({ position, practice }) => ({ ...FRESH_PLAY, position, practice }), true);
-    try {
-      const source = await readSource(this.cartridgeId, opening);
-      if (turn !== this.openings) return;
-      this.source = source;
-      usePlay.setState({ phase: "locating" });
-      this.startIfLocated();
-    } catch (error) {
-      await this.fail(turn, error);
-    }
+    const source = await readSource(this.cartridgeId, opening);
+    if (turn !== this.openings) return;
+    if ("title" in source) return usePlay.setState({ phase: "failed", failure: source });
+    this.source = source;
+    usePlay.setState({ phase: "locating", savedPlace: source.from?.place });
+    const { practice, position } = usePlay.getState();
+    if (practice) this.walkTo(source.from?.place ?? position ?? PRACTICE_START);
+    else if (position) this.move(position);
   }
 
-  /** A new game lays out its zones round the first fix, so it waits for a good one unless told not to. */
-  startIfLocated({ evenIfRough = false } = {}): void {
-    const { phase, position } = usePlay.getState();
-    if (phase !== "locating" || !this.source || !position) return;
-    if (evenIfRough || this.source.from || !isRough(position)) void this.start(this.source, position);
+  /** Without waiting for a good fix: a saved game goes on where it stood, and a new one starts at the rough fix. */
+  startNow(): void {
+    const { savedPlace, position } = usePlay.getState();
+    const place = savedPlace ?? position;
+    if (place) void this.start(place);
   }
 
-  setPractice(practice: boolean, { remember = true } = {}): void {
-    if (practice && !this.canPractise) return;
-    if (remember) usePlayPrefs.setState({ practiceWalk: practice });
-    const spot = usePlay.getState().position ?? usePlayPrefs.getState().practiceSpot;
-    usePlay.setState({ practice, position: undefined });
-    this.review();
-    if (practice) this.walkTo(spot);
-    else void requestLocationAccess();
+  setPractice(practice: boolean): void {
+    if (!this.canPractise) return;
+    usePlayPrefs.setState({ practiceWalk: practice });
+    const { position, savedPlace } = usePlay.getState();
+    const spot = this.runner ? (position ?? savedPlace) : (savedPlace ?? position);
+    this.moveBy(practice ? "taps" : "gps");
+    this.walkTo(spot ?? PRACTICE_START);
   }
 
   walkTo({ lat, lon }: Coordinate): void {
@@ -108,20 +111,33 @@ export class PlaySession {
     this.stops.forEach((stop) => stop());
     this.stops = [];
     this.review();
-    if (this.runner?.saver.unsaved) void this.runner.saver.recover();
+    this.keepUnsaved();
     this.runner?.stop();
     this.runner = undefined;
     usePlay.setState(FRESH_PLAY, true);
   }
 
-  private async start(source: GameSource, position: PositionFix) {
-    const turn = this.openings;
+  private keepUnsaved() {
+    if (this.runner?.saver.unsaved && !usePlay.getState().trouble) void this.runner.saver.recover();
+  }
+
+  private moveBy(means: "taps" | "gps") {
+    usePlay.setState({ practice: means === "taps", position: undefined });
+    this.review();
+    if (means === "gps") void requestLocationAccess();
+  }
+
+  private async start(place: Whereabouts) {
+    const { source, openings: turn } = this;
+    const { phase, position } = usePlay.getState();
+    if (!source || phase !== "locating") return;
+    this.feed.expectGoodFix();
     usePlay.setState({ phase: "starting" });
     try {
       // A cartridge's opening can hold the thread for seconds: let the screen say so first.
       await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
       if (turn !== this.openings) return;
-      const { game, point, ...opening } = await openGame(source, toGameFix(position));
+      const { game, point, ...opening } = await openGame(source, toGameFix(place));
       if (turn !== this.openings) return;
       markInProgress(this.cartridgeId);
       this.runner = new Runner(this.cartridgeId, game, point);
@@ -131,25 +147,16 @@ export class PlaySession {
       const latest = usePlay.getState().position;
       if (latest && latest !== position) this.move(latest);
     } catch (error) {
-      await this.fail(turn, error);
+      const failure = await explainFailure(error, source.from?.save);
+      if (turn === this.openings) usePlay.setState({ phase: "failed", failure });
     }
-  }
-
-  private async fail(turn: number, error: unknown) {
-    const failure = await explainFailure(error, this.source);
-    if (turn === this.openings) usePlay.setState({ phase: "failed", failure });
   }
 
   private move(position: PositionFix) {
     usePlay.setState({ position });
-    this.startIfLocated();
-    if (!this.runner || this.paused) return;
-    const progress = usePlay.getState().view?.progress;
-    this.runner.send({ type: "fix", fix: toGameFix(position) });
-    // A practice walk goes on from where the sample was last played, with GPS or without.
-    const worthKeeping = usePlay.getState().practice || usePlay.getState().view?.progress !== progress;
-    if (this.canPractise && worthKeeping)
-      usePlayPrefs.setState({ practiceSpot: { lat: position.lat, lon: position.lon } });
+    if (this.runner) this.runner.send({ type: "fix", fix: toGameFix(position) });
+    // A new game lays out its zones round the first fix, and a saved one enters and leaves zones by it.
+    else if (!isRough(position)) void this.start(position);
   }
 
   private get paused() {
@@ -160,18 +167,14 @@ export class PlaySession {
   /** Brings the GPS and the game's clock in line with the session's state. */
   private review() {
     const open = this.stops.length > 0;
-    if (open && !this.inBackground && !usePlay.getState().practice) {
-      this.stopFixes ??= watchTrustedPosition((fix) => this.move(fix));
-    } else {
-      this.stopFixes?.();
-      this.stopFixes = undefined;
-    }
+    this.feed.setOn(open && !this.inBackground && !usePlay.getState().practice);
     if (open) this.runner?.setPaused(this.paused);
   }
 
   private setBackground(inBackground: boolean) {
     if (inBackground === this.inBackground) return;
     this.inBackground = inBackground;
+    if (this.runner) this.feed.expectGoodFix();
     this.review();
     if (!this.runner || usePlay.getState().trouble) return;
     if (inBackground) return void this.runner.saver.recover();

@@ -69,6 +69,7 @@ export class Speaker {
     // Once for each sound: a timer may ring it every second.
     if (this.unplayable.has(sound)) return;
     this.unplayable.add(sound);
+    if (sound === this.last && this.channels.size > 0) usePlay.setState({ canReplay: false });
     this.onUnplayable();
   }
 }

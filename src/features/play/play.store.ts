@@ -12,7 +12,8 @@ export const FRESH_PLAY: PlayState = {
   marked: [],
   sheetCalls: 0,
   promptAside: false,
-  answers: 0,
+  promptCalls: 0,
+  promptAt: 0,
   draft: "",
   completionDue: false,
 };

@@ -1,4 +1,5 @@
 import type { SaveFile } from "@/src/features/saves/saves.types";
+import type { Coordinate } from "@/src/lib/geo/coordinate";
 import type { GameView, ListName, ObjectId, ScriptProblem } from "@/src/lib/wherigo/game.types";
 import type { PositionFix } from "@/src/services/location/location.types";
 
@@ -17,6 +18,8 @@ export interface PlayState {
   failure?: OpeningFailure;
   view?: GameView;
   position?: PositionFix;
+  /** Where the player stood in the save that was opened. */
+  savedPlace?: Coordinate;
   practice: boolean;
   /** There is progress that only a recovery save holds. */
   unsaved: boolean;
@@ -38,8 +41,12 @@ export interface PlayState {
   /** Counts the times that the game asked for the sheet to be seen. */
   sheetCalls: number;
   promptAside: boolean;
-  /** Counts the answers given. */
-  answers: number;
+  /** Counts the prompts, leaving out those that a timer repeats. */
+  promptCalls: number;
+  /** When the latest prompt came. */
+  promptAt: number;
+  /** The screen that the cartridge last asked for, and when. */
+  screenCall?: { key: string; at: number };
   /** What has been typed in answer to the open question. */
   draft: string;
   /** What covers the map. Prompts wait behind it. */

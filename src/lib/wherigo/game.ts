@@ -1,5 +1,5 @@
 import { createLuaState } from "@/src/lib/lua/lua-state";
-import type { Fix, Game, GameHost, GameProgram, OpenedGame } from "./game.types";
+import type { CheckedSave, Fix, Game, GameHost, GameProgram, OpenedGame } from "./game.types";
 import { fatalProblem } from "./problems";
 import { SaveError } from "./save-error";
 import { decodeSave, hashOf } from "./save-format";
@@ -35,10 +35,15 @@ export function startGame(program: GameProgram, host: GameHost, fix: Fix): Opene
   }
 }
 
-/** Loads what `save` gave, and runs `OnRestore` at `fix`. Throws `SaveError`. */
-export function restoreGame(program: GameProgram, host: GameHost, data: string, fix: Fix): OpenedGame {
+/** Reads what `save` gave, and runs no Lua yet. Throws `SaveError`. */
+export function checkSave(program: GameProgram, data: string): CheckedSave {
   const hash = hashOf(program.chunk);
   const saved = decodeSave(data, hash);
-  const game = createSession(program, hash, host, fix);
-  return { game, ...game.restore(saved) };
+  return {
+    place: saved.place,
+    restore(host, fix) {
+      const game = createSession(program, hash, host, fix);
+      return { game, ...game.restore(saved) };
+    },
+  };
 }

@@ -108,7 +108,7 @@ export interface GameView {
   trail: readonly Coordinate[];
   /** Set once the cartridge is complete, never earlier; at most 15 characters, and may be empty. */
   completionCode?: string;
-  /** Grows whenever the game's state changes. Walking alone leaves it as it is. Part of the save. */
+  /** Grows whenever the game's state changes. Walking or waiting alone leaves it as it is. Part of the save. */
   progress: number;
 }
 
@@ -175,6 +175,14 @@ export interface Game {
    * Throws `SaveError` after a fatal problem or when the heap cannot be saved.
    */
   save(options: { sync: boolean }): GameStep & { data: string };
+}
+
+/** A save that has passed its checks. */
+export interface CheckedSave {
+  /** Where the player stood, if the save tells. */
+  place?: Coordinate;
+  /** Loads it, and runs `OnRestore` at `fix`. Throws `SaveError`. */
+  restore(host: GameHost, fix: Fix): OpenedGame;
 }
 
 /** A game just started or restored, with the effects of its opening. */

@@ -83,6 +83,7 @@ const savedGame = v.object({
     }),
   ),
   trail: v.object({ points: v.array(coordinate), spacingM: v.number() }),
+  place: v.fallback(v.optional(coordinate), undefined),
   detail: v.optional(v.object({ id: v.number(), listed: v.boolean() })),
   statusText: v.string(),
   commandCount: v.number(),

@@ -45,6 +45,20 @@ test("progress grows with events, answers and entered zones, and with nothing el
   expect(grows(() => play.standAt(100))).toBe(true);
 });
 
+test("a timer that only keeps time is no progress, until it shows something or stops", () => {
+  const play = playScript(`local seconds = 0
+    local clock = Wherigo.ZTimer { Cartridge = cart, Type = "Interval", Duration = 1 }
+    function clock:OnTick()
+      seconds = seconds + 1
+      Wherigo.ShowStatusText(seconds)
+      if seconds == 3 then item("Hint", Player) elseif seconds == 5 then clock:Stop() end
+    end
+    function cart:OnStart() clock:Start() end`);
+  const start = play.view.progress;
+  const eachSecond = Array.from({ length: 5 }, () => (play.wait(1000), play.view.progress - start));
+  expect(eachSecond).toEqual([0, 0, 1, 1, 2]);
+});
+
 test("completion is announced once, and only then gives the code", () => {
   const play = playScript(`button("Flip", function() cart.Complete = not cart.Complete end)`);
   expect(play.view.completionCode).toBeUndefined();

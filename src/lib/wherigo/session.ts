@@ -5,9 +5,11 @@ import type {
   Fix,
   Game,
   GameCommand,
+  GameEffect,
   GameHost,
   GameProgram,
   GameStep,
+  GameView,
   ObjectId,
   ScriptProblem,
 } from "./game.types";
@@ -28,7 +30,21 @@ const REMEMBERED_ERRORS = 20;
  * Who set a step off. An error that the world repeats on every tick or fix is reported only once, and what the
  * cartridge does on being saved, restored or left is not progress.
  */
-type Cause = "player" | "world" | "bookkeeping";
+type Cause = "player" | "walk" | "clock" | "bookkeeping";
+
+const CAUSES: Partial<Record<GameCommand["type"], Cause>> = {
+  fix: "walk",
+  unpause: "walk",
+  tick: "clock",
+  end: "bookkeeping",
+};
+
+const STORY_PARTS = ["zones", "items", "inventory", "tasks", "detail", "prompt", "journal"] as const;
+const PASSING_EFFECTS: GameEffect["type"][] = ["sound", "beep", "stop-sound", "screen"];
+
+const showsNothingNew = (before: GameView, { view, effects }: GameStep) =>
+  STORY_PARTS.every((part) => view[part] === before[part]) &&
+  effects.every(({ type }) => PASSING_EFFECTS.includes(type));
 
 const isUsable = ({ lat, lon }: Fix) => Math.abs(lat) <= 90 && Number.isFinite(lon);
 
@@ -93,9 +109,7 @@ export class Session implements Game {
   }
 
   send(command: GameCommand): GameStep {
-    const byWorld = command.type === "fix" || command.type === "tick" || command.type === "unpause";
-    const cause = command.type === "end" ? "bookkeeping" : byWorld ? "world" : "player";
-    return this.step(cause, () => this.perform(command));
+    return this.step(CAUSES[command.type] ?? "player", () => this.perform(command));
   }
 
   nextTickInMs() {
@@ -195,13 +209,19 @@ export class Session implements Game {
     try {
       return this.lua.withDeadline(limitMs, () => {
         let { entries } = events;
+        const timers = cause === "clock" && world.timers.runningKey;
         work();
         events.drain();
         if (cause === "bookkeeping") entries = events.entries;
         world.zones.evaluate();
         world.prompts.release();
-        world.progressed ||= events.entries !== entries;
-        return this.finishStep();
+        const before = this.view;
+        const step = this.finishStep();
+        // Many cartridges poll or count every second for the whole game. That is time passing, not progress.
+        const idle = cause === "clock" && timers === world.timers.runningKey && showsNothingNew(before, step);
+        if (!world.progressed && (idle || events.entries === entries)) return step;
+        this.views.view = { ...step.view, progress: ++this.progress };
+        return { ...step, view: this.view };
       });
     } catch (error) {
       return this.stop(fatalProblem(error));
@@ -214,7 +234,6 @@ export class Session implements Game {
       this.completed = true;
       world.emit({ type: "completed" });
     }
-    if (world.progressed) this.progress++;
     const view = this.views.update({
       progress: this.progress,
       completionCode: this.completed

@@ -30,6 +30,14 @@ export class Timers {
     return this.running.has(timer);
   }
 
+  /** Tells one set of running timers from another. */
+  get runningKey(): string {
+    return [...this.running.keys()]
+      .map(({ id }) => id)
+      .sort()
+      .join();
+  }
+
   startTime(timer: GameObject) {
     return this.stateOf(timer)?.startTime;
   }

@@ -100,6 +100,7 @@ export class World {
       prompts: this.prompts.save(keep),
       journal: this.journal.save(),
       trail: this.trail.save(),
+      place: { lat: this.fix.lat, lon: this.fix.lon },
       detail: this.detail && { id: this.detail.object.id, listed: this.detail.listed },
       statusText: this.statusText,
       commandCount: this.commandCount,

@@ -3,7 +3,7 @@ import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { destinationOf } from "@/src/lib/geo/sphere";
 import { sourceOfBytes } from "@/src/lib/gwc/byte-source";
 import { readCartridge } from "@/src/lib/gwc/cartridge";
-import { restoreGame, startGame } from "../game";
+import { checkSave, startGame } from "../game";
 import type { Fix, Game, GameCommand, GameEffect, GameHost, GameProgram, ObjectView } from "../game.types";
 
 /** Where a play-anywhere cartridge is played. */
@@ -31,7 +31,7 @@ export class Playthrough {
     this.fix = { ...start, accuracyM: 5 };
     const opened =
       saved !== undefined
-        ? restoreGame(program, this.host, saved, this.fix)
+        ? checkSave(program, saved).restore(this.host, this.fix)
         : startGame(program, this.host, this.fix);
     this.game = opened.game;
     this.effects.push(...opened.effects);
@@ -144,7 +144,7 @@ export class Playthrough {
   resume({ sync = false, awayMs = 0 } = {}) {
     const { data, effects } = this.game.save({ sync });
     this.nowMs += awayMs;
-    const opened = restoreGame(this.program, this.host, data, this.fix);
+    const opened = checkSave(this.program, data).restore(this.host, this.fix);
     this.game = opened.game;
     this.effects.push(...effects, ...opened.effects);
   }
