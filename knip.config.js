@@ -1,7 +1,7 @@
 module.exports = {
   entry: [
     // Metro picks these in place of their phone twins.
-    "src/**/*.web.{ts,tsx}",
+    "{app,src}/**/*.web.{ts,tsx}",
     "**/*.test.{ts,tsx}",
     "bench/**/*.bench.ts",
     "bench/playwright.config.ts",

@@ -5,6 +5,7 @@ import { watchIncomingFiles } from "@/src/features/cartridges/incoming-files";
 import { useNewPostAlerts } from "@/src/features/notifications/notifications.hooks";
 import { pushService } from "@/src/features/notifications/notifications.service";
 import { loadRecords } from "@/src/services/storage/records";
+import { fetchScreens } from "./screen-loader";
 import { StackNavigator } from "./stack-navigator";
 
 void preventAutoHideAsync();
@@ -22,6 +23,7 @@ function LoadedApp() {
   function onReady() {
     hideSplash();
     setReady(true);
+    fetchScreens();
   }
   return (
     <AppFrame onReady={onReady}>

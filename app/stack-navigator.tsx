@@ -3,6 +3,7 @@ import { FaultBoundary } from "@/src/components/ui/fault-boundary";
 import { IconButton } from "@/src/components/ui/icon-button";
 import type { StackRoutes } from "@/src/navigation/routes";
 import { toolRoute, TOOLS } from "@/src/navigation/tool-list";
+import { screenOf } from "./screen-loader";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -22,30 +23,27 @@ export function StackNavigator() {
       })}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-      <Stack.Screen name="Search" getComponent={() => require("./blog/search").default} />
+      <Stack.Screen name="Search" getComponent={screenOf("Search")} />
       <Stack.Screen
         name="Post"
-        getComponent={() => require("./blog/post").default}
+        getComponent={screenOf("Post")}
         options={{ headerTitle: () => null, animation: "fade_from_bottom" }}
       />
-      <Stack.Screen
-        name="Souvenir"
-        getComponent={() => require("./souvenir").default}
-        options={{ title: "Souvenir" }}
-      />
-      <Stack.Screen
-        name="Cartridge"
-        getComponent={() => require("./cartridge").default}
-        options={{ title: "Cartridge" }}
-      />
-      <Stack.Screen name="Play" getComponent={() => require("./play").default} />
+      <Stack.Screen name="Souvenir" getComponent={screenOf("Souvenir")} options={{ title: "Souvenir" }} />
+      <Stack.Screen name="Cartridge" getComponent={screenOf("Cartridge")} options={{ title: "Cartridge" }} />
+      <Stack.Screen name="Play" getComponent={screenOf("Play")} />
       <Stack.Screen
         name="ToolsOverGame"
-        getComponent={() => require("./tools-over-game").default}
+        getComponent={screenOf("ToolsOverGame")}
         options={{ title: "Tools" }}
       />
-      {TOOLS.map(({ id, title, screen }) => (
-        <Stack.Screen key={id} name={toolRoute(id)} getComponent={screen} options={{ title }} />
+      {TOOLS.map(({ id, title }) => (
+        <Stack.Screen
+          key={id}
+          name={toolRoute(id)}
+          getComponent={screenOf(toolRoute(id))}
+          options={{ title }}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "@/src/components/ui/icon";
 import type { TabRoutes } from "@/src/navigation/routes";
 import { useColors } from "@/src/theme/look";
 import { TAB_BAR_HEIGHT } from "@/src/theme/tokens";
+import { screenOf } from "./screen-loader";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -38,22 +39,22 @@ export function TabNavigator() {
       />
       <Tabs.Screen
         name="Souvenirs"
-        getComponent={() => require("./tabs/souvenirs").default}
+        getComponent={screenOf("Souvenirs")}
         options={withIcon("ribbon", "ribbon-outline")}
       />
       <Tabs.Screen
         name="Cartridges"
-        getComponent={() => require("./tabs/cartridges").default}
+        getComponent={screenOf("Cartridges")}
         options={withIcon("map", "map-outline")}
       />
       <Tabs.Screen
         name="Tools"
-        getComponent={() => require("./tabs/tools").default}
+        getComponent={screenOf("Tools")}
         options={withIcon("construct", "construct-outline")}
       />
       <Tabs.Screen
         name="Settings"
-        getComponent={() => require("./tabs/settings").default}
+        getComponent={screenOf("Settings")}
         options={withIcon("settings", "settings-outline")}
       />
     </Tabs.Navigator>

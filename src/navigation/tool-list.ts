@@ -1,5 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a tool's code is loaded on first use */
-import type { ComponentType } from "react";
 import type { IconName } from "@/src/components/ui/icon";
 
 export const TOOL_GROUPS = ["Coordinates", "Puzzle solvers", "Words and codes"] as const;
@@ -10,13 +8,12 @@ type Tool = {
   title: string;
   /** One short line for the hub. */
   summary: string;
-  screen(): ComponentType;
   /** The parameter that takes a coordinate. With one, the tool is offered under "Send to". */
   coordinateParam?: string;
 } & (
   | { group: (typeof TOOL_GROUPS)[number]; icon: IconName }
   /** A drawn tool leads the hub, with a square picture of itself. */
-  | { picture(): ComponentType<{ size: number }> }
+  | { isDrawn: true }
 );
 
 const tools = [
@@ -26,22 +23,19 @@ const tools = [
     title: "Waypoint projection",
     summary: "Go a distance along a bearing",
     coordinateParam: "from",
-    picture: () => require("@/src/components/tools/projection/projection-thumbnail").ProjectionThumbnail,
-    screen: () => require("@/app/tools/projection").default,
+    isDrawn: true,
   },
   {
     id: "caesar",
     title: "ROT13 / Caesar",
     summary: "Turn the wheel, or let it find the shift",
-    picture: () => require("@/src/components/tools/caesar/caesar-picture").CaesarPicture,
-    screen: () => require("@/app/tools/caesar").default,
+    isDrawn: true,
   },
   {
     id: "gade",
     title: "Gade cipher",
     summary: "From an answer to the final’s coordinates",
-    picture: () => require("@/src/components/tools/gade/gade-picture").GadePicture,
-    screen: () => require("@/app/tools/gade").default,
+    isDrawn: true,
   },
 
   // Coordinates
@@ -52,7 +46,6 @@ const tools = [
     group: "Coordinates",
     icon: "swap-horizontal-outline",
     coordinateParam: "coordinate",
-    screen: () => require("@/app/tools/converter").default,
   },
   {
     id: "distance",
@@ -61,7 +54,6 @@ const tools = [
     group: "Coordinates",
     icon: "resize-outline",
     coordinateParam: "to",
-    screen: () => require("@/app/tools/distance").default,
   },
   {
     id: "antipode",
@@ -70,7 +62,6 @@ const tools = [
     group: "Coordinates",
     icon: "earth-outline",
     coordinateParam: "coordinate",
-    screen: () => require("@/app/tools/antipode").default,
   },
   {
     id: "gps-average",
@@ -78,7 +69,6 @@ const tools = [
     summary: "A steadier position for a hide",
     group: "Coordinates",
     icon: "locate-outline",
-    screen: () => require("@/app/tools/gps-average").default,
   },
 
   // Puzzle solvers
@@ -88,7 +78,6 @@ const tools = [
     summary: "Formulas with letters, in saved sessions",
     group: "Puzzle solvers",
     icon: "calculator-outline",
-    screen: () => require("@/app/tools/multi-cache").default,
   },
   {
     id: "reverse-three",
@@ -96,7 +85,6 @@ const tools = [
     summary: "Waldmeister, with a checksum",
     group: "Puzzle solvers",
     icon: "keypad-outline",
-    screen: () => require("@/app/tools/reverse-three").default,
   },
   {
     id: "reverse-two",
@@ -104,7 +92,6 @@ const tools = [
     summary: "day1976, in letters and digits",
     group: "Puzzle solvers",
     icon: "grid-outline",
-    screen: () => require("@/app/tools/reverse-two").default,
   },
 
   // Words and codes
@@ -114,7 +101,6 @@ const tools = [
     summary: "A = 1 to Ö = 29",
     group: "Words and codes",
     icon: "text-outline",
-    screen: () => require("@/app/tools/word-value").default,
   },
   {
     id: "morse",
@@ -122,14 +108,14 @@ const tools = [
     summary: "Typed, heard or from a file",
     group: "Words and codes",
     icon: "radio-outline",
-    screen: () => require("@/app/tools/morse").default,
   },
 ] as const satisfies readonly Tool[];
 
 export type ToolId = (typeof tools)[number]["id"];
-export type ListedTool = Tool & { id: ToolId };
+export type DrawnToolId = Extract<(typeof tools)[number], { isDrawn: true }>["id"];
+export type ListedTool = (typeof tools)[number] & Pick<Tool, "coordinateParam">;
 
-/** Drives the hub, the routes, the links and "Send to". */
+/** Drives the hub, the routes, the links and "Send to". Start-up reads it, so it refers to no tool's code. */
 export const TOOLS: readonly ListedTool[] = tools;
 
 /** A tool's route has the same name as its path. */

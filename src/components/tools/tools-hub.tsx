@@ -1,12 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { createElement } from "react";
+import { createElement, type ComponentType } from "react";
 import { View } from "react-native";
 import { Group } from "@/src/components/ui/group";
 import { ScrollPage } from "@/src/components/ui/page";
 import { Row } from "@/src/components/ui/row";
-import { TOOL_GROUPS, toolRoute, TOOLS, type ListedTool } from "@/src/navigation/tool-list";
+import { TOOL_GROUPS, toolRoute, TOOLS, type DrawnToolId, type ListedTool } from "@/src/navigation/tool-list";
 import { stylesFor } from "@/src/theme/look";
 import { corner, space, systemTextScale } from "@/src/theme/tokens";
+import { CaesarPicture } from "./caesar/caesar-picture";
+import { GadePicture } from "./gade/gade-picture";
+import { ProjectionThumbnail } from "./projection/projection-thumbnail";
+
+const PICTURES: Record<DrawnToolId, ComponentType<{ size: number }>> = {
+  projection: ProjectionThumbnail,
+  caesar: CaesarPicture,
+  gade: GadePicture,
+};
 
 function ToolRow({ tool }: { tool: ListedTool }) {
   const styles = useStyles();
@@ -17,12 +26,12 @@ function ToolRow({ tool }: { tool: ListedTool }) {
       title={tool.title}
       detail={tool.summary}
       onPress={() => navigation.navigate(toolRoute(tool.id))}
-      {...("picture" in tool
+      {...("isDrawn" in tool
         ? {
             style: styles.drawn,
             leading: (
               <View aria-hidden style={styles.picture}>
-                {createElement(tool.picture(), { size: isLargeText ? 44 : 72 })}
+                {createElement(PICTURES[tool.id], { size: isLargeText ? 44 : 72 })}
               </View>
             ),
           }
