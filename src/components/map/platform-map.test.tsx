@@ -37,6 +37,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   animateToRegion = jest.fn();
   Constants.expoConfig.extra.hasAndroidMapsKey = true;
+  Constants.executionEnvironment = "bare";
   useMapChoice.setState({ base: "platform" });
   useHeading.mockReturnValue(undefined);
 });
@@ -48,6 +49,13 @@ it("never mounts Google's map without a key, and then offers no switch to it", (
   expect(all("MapView")).toHaveLength(android ? 0 : 1);
   expect(screen.queryAllByTestId("drawn-map")).toHaveLength(android ? 1 : 0);
   expect(screen.queryAllByLabelText(/^Show the/)).toHaveLength(android ? 0 : 1);
+});
+
+it("draws its own map in Expo Go, whose maps library is older than ours", () => {
+  Constants.executionEnvironment = "storeClient";
+  showMap({ zones: [oak] });
+  expect(all("MapView")).toHaveLength(0);
+  expect(screen.getByTestId("drawn-map")).toBeOnTheScreen();
 });
 
 it("switches to the drawn map and back, and keeps the choice", () => {
