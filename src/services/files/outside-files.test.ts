@@ -38,6 +38,15 @@ test.each([
   expect(original.exists).toBe(kept);
 });
 
+test("a copy that cannot be deleted does not fail its import", async () => {
+  const file = await openOutsideFile(fileAt(`${Paths.cache.uri}DocumentPicker/b.gwc`).uri);
+  const refusal = jest.spyOn(File.prototype, "delete").mockImplementationOnce(() => {
+    throw new Error("Missing permission");
+  });
+  expect(file.release).not.toThrow();
+  expect(refusal).toHaveBeenCalledTimes(1);
+});
+
 test("a content address tells its size at once, and is copied only to be read", async () => {
   const original = fileAt("content://mail/attachments/7");
   const file = await openOutsideFile(original.uri);

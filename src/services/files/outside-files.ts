@@ -10,12 +10,20 @@ import { removeIfPresent, sourceOfFile, temporaryFile } from "./native-file";
 const isOurCopy = (uri: string) =>
   uri.startsWith(Paths.cache.uri) || (Platform.OS === "ios" && uri.includes("/Documents/Inbox/"));
 
+function discard(copy: File) {
+  try {
+    removeIfPresent(copy);
+  } catch {
+    // iOS may refuse to delete from its Inbox. That costs space, but the import has succeeded.
+  }
+}
+
 /** Opens a `file:` or `content:` address. */
 export async function openOutsideFile(uri: string): Promise<OutsideFile> {
   const original = new File(uri);
   if (!original.exists) throw new Error("The file is out of reach.");
   if (uri.startsWith("file:")) {
-    return { ...sourceOfFile(original), release: () => isOurCopy(uri) && removeIfPresent(original) };
+    return { ...sourceOfFile(original), release: () => isOurCopy(uri) && discard(original) };
   }
 
   // Android cannot read a content provider's file by offset. The copy waits for the first read,
@@ -28,7 +36,7 @@ export async function openOutsideFile(uri: string): Promise<OutsideFile> {
       copied ??= original.copy(copy).then(() => sourceOfFile(copy));
       return (await copied).read(offset, length);
     },
-    release: () => removeIfPresent(copy),
+    release: () => discard(copy),
   };
 }
 
