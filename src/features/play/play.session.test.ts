@@ -13,6 +13,7 @@ import {
 } from "./testing/table";
 
 // The table's mocks must be in place before these load.
+const { requestLocationAccess } = require("@/src/services/location/location-access");
 const { usePlayPrefs } = require("./play.prefs");
 const { setPromptAside, showCover, showList, usePlay } = require("./play.store");
 
@@ -52,6 +53,15 @@ test("in the background timers stand still, which is told once, and a cached fix
   mockDevice.onAppState("active");
   expect(question()).toBeUndefined();
   expect(state().view.prompt.text).toBe("Hello");
+});
+
+test("Android's permission dialog is not taken for time away", async () => {
+  await open(WALK);
+  const asking = requestLocationAccess();
+  mockDevice.onAppState("background");
+  await asking;
+  mockDevice.onAppState("active");
+  expect(question()).toBeUndefined();
 });
 
 test("a phone whose clock is wrong still gets to play", async () => {

@@ -4,6 +4,7 @@ import { tell } from "@/src/features/notices/notices.store";
 import type { Coordinate } from "@/src/lib/geo/coordinate";
 import type { Fix } from "@/src/lib/wherigo/game.types";
 import {
+  isAskingForLocation,
   locationStatus,
   requestLocationAccess,
   watchLocationAccess,
@@ -49,7 +50,7 @@ export class PlaySession {
     const appState = AppState.addEventListener("change", (state) => {
       // iOS can end an app from its switcher, where the app is only inactive.
       if (state === "inactive") this.keepUnsaved();
-      this.setBackground(state === "background");
+      this.setBackground(state === "background" && !isAskingForLocation());
     });
     this.stops = [
       () => appState.remove(),

@@ -9,6 +9,9 @@ const listeners = new Set<() => void>();
 
 export const locationStatus = (): LocationStatus => status;
 
+/** Android sends the app to the background while its permission dialog shows. */
+export const isAskingForLocation = (): boolean => asking !== undefined;
+
 function publish(next: LocationStatus) {
   if (next === status) return;
   status = next;
