@@ -17,6 +17,8 @@ export function StackNavigator() {
         headerTitleStyle: { fontSize: 17, fontWeight: "600" },
         headerShadowVisible: false,
         headerBackVisible: false,
+        // From iOS 26 a swipe anywhere goes back, which would compete with the map, the wheel and the plot.
+        fullScreenGestureEnabled: false,
         headerLeft: () => (
           <IconButton icon="chevron-back" size={26} label="Back" onPress={() => navigation.goBack()} />
         ),

@@ -1,17 +1,15 @@
-import { useEffect, useEffectEvent, type RefObject } from "react";
-import { AccessibilityInfo, BackHandler, type View } from "react-native";
+import { useEffect, type RefObject } from "react";
+import { AccessibilityInfo, Keyboard, type View } from "react-native";
+import { useBackButton } from "./back-button";
 
 /** Gives a layer the screen reader's focus, and Android's back button while it is on top. */
 export function useLayerFocus(layer: RefObject<View | null>, onTop: boolean, onDismiss: () => void): void {
-  const dismiss = useEffectEvent(onDismiss);
+  useBackButton(onTop, onDismiss);
   useEffect(() => {
     if (!onTop) return;
+    // It would stay over the layer, and go on typing into the field behind it.
+    Keyboard.dismiss();
     if (layer.current) AccessibilityInfo.sendAccessibilityEvent(layer.current, "focus");
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      dismiss();
-      return true;
-    });
-    return () => back.remove();
   }, [layer, onTop]);
 }
 

@@ -1,13 +1,16 @@
 import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useIsCovered } from "@/src/components/ui/overlay";
 import { SegmentedTabs } from "@/src/components/ui/segmented-tabs";
 import { Tappable } from "@/src/components/ui/tappable";
 import { objectById } from "@/src/features/play/play.panel";
 import type { PlaySession } from "@/src/features/play/play.session";
 import { showList, usePlay } from "@/src/features/play/play.store";
 import type { ListName, ObjectView } from "@/src/lib/wherigo/game.types";
+import { useBackButton } from "@/src/services/back-button";
 import { coveredProps } from "@/src/services/layer-focus";
 import { stylesFor } from "@/src/theme/look";
 import { corner, systemTextScale, TARGET } from "@/src/theme/tokens";
@@ -73,6 +76,12 @@ export function PlaySheet({ session, stageHeight, onCover }: PlaySheetProps) {
     if (listIndex.current === HALF) giveMapBack();
     listIndex.current = undefined;
   }, [hasDetail]);
+
+  const focused = useIsFocused();
+  const underDialog = useIsCovered();
+  useBackButton(hasDetail && index !== PEEK && focused && !underDialog, () =>
+    showList(usePlay.getState().list),
+  );
 
   // The content is as tall as what shows of it, so that it scrolls to its end at any height of the sheet.
   const top = useSharedValue(stageHeight - half);

@@ -69,7 +69,7 @@ export function Field({
         {trailing}
       </View>
       {!!note && (
-        <View style={styles.note} aria-live={error ? "polite" : undefined}>
+        <View collapsable={false} style={styles.note} aria-live={error ? "polite" : undefined}>
           {!!error && <Icon name="alert-circle" size={16} tone="danger" />}
           <AppText id={noteId} variant="small" tone={error ? "danger" : "muted"} style={styles.noteText}>
             {note}

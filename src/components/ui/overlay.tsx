@@ -52,6 +52,8 @@ function Layer({ label, onDismiss, onTop, children }: OverlayProps & { onTop: bo
   return (
     <View
       ref={layer}
+      // A phone would otherwise make no view of it, to take the focus and the escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal={onTop}
       aria-label={label}
