@@ -10,6 +10,9 @@ import { formatDistance } from "@/src/lib/geo/format";
 import { stylesFor } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
 
+/** A phone that gives the app only its approximate location is this far out, however long one waits. */
+const APPROXIMATE_M = 1000;
+
 interface WaitingPanelProps {
   session: PlaySession;
   denied: boolean;
@@ -77,11 +80,13 @@ function Reason({ session, denied }: Omit<WaitingPanelProps, "onCover">) {
     );
   if (accuracyM === undefined)
     return <Loading label="The game begins as soon as your position is known. Open sky helps." />;
+  const advice =
+    accuracyM >= APPROXIMATE_M ? " If it does not, allow precise location in your device's settings." : "";
   return (
     <EmptyState
       icon="radio-outline"
       title="Your position is still rough"
-      hint={`It is known to ±${formatDistance(accuracyM)}, and the cartridge may lay out its places round it. The game begins when it improves.`}
+      hint={`It is known to ±${formatDistance(accuracyM)}, and the cartridge may lay out its places round it. The game begins when it improves.${advice}`}
     >
       <Button kind="outline" label="Start anyway" onPress={() => session.startNow()} />
     </EmptyState>
