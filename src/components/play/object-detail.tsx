@@ -13,7 +13,7 @@ import { showList, usePlay } from "@/src/features/play/play.store";
 import { formatDmm } from "@/src/lib/geo/format";
 import type { ObjectView } from "@/src/lib/wherigo/game.types";
 import { stylesFor } from "@/src/theme/look";
-import { space, systemTextScale } from "@/src/theme/tokens";
+import { space, systemTextScale, TARGET } from "@/src/theme/tokens";
 import { CommandButtons } from "./command-buttons";
 import { Guidance } from "./guidance";
 import { MediaPicture } from "./media-picture";
@@ -102,13 +102,15 @@ const useStyles = stylesFor((colors) => ({
   detail: { paddingBottom: space.lg },
   head: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     paddingLeft: space.xs,
     paddingRight: space.lg,
     paddingTop: space.xs,
   },
   titles: {
     flex: 1,
+    minHeight: TARGET,
+    alignContent: "center",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -18,13 +18,26 @@ export function ObjectRow({ session, object }: { session: PlaySession; object: O
   const styles = useStyles();
   const colors = useColors();
   const { icon, tone, words } = statusOf(object);
-  const picture = useCartridgeMedia(session.cartridgeId, words ? undefined : (object.icon ?? object.media));
+  const picture = useCartridgeMedia(session.cartridgeId, object.icon ?? object.media);
   const detail = words ?? object.commands.map(({ text }) => text).join(" · ");
   return (
     <Tappable onPress={() => openObject(session, object.id)} style={styles.row}>
       <View style={[styles.picture, { backgroundColor: wash(colors[tone]) }]}>
         {picture?.kind === "image" ? (
-          <Image source={picture.uri} recyclingKey={picture.uri} alt="" aria-hidden style={styles.picture} />
+          <>
+            <Image
+              source={picture.uri}
+              recyclingKey={picture.uri}
+              alt=""
+              aria-hidden
+              style={styles.picture}
+            />
+            {words && (
+              <View style={styles.badge}>
+                <Icon name={icon} size={20} tone={tone} />
+              </View>
+            )}
+          </>
         ) : (
           <Icon name={icon} size={24} tone={tone} />
         )}
@@ -75,6 +88,13 @@ const useStyles = stylesFor((colors) => ({
     borderRadius: corner.md,
     alignItems: "center",
     justifyContent: "center",
+  },
+  badge: {
+    position: "absolute",
+    right: -6,
+    bottom: -6,
+    borderRadius: corner.pill,
+    backgroundColor: colors.page,
   },
   // With large text the distance drops below the name.
   texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },

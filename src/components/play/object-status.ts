@@ -5,7 +5,7 @@ import type { ObjectView, TaskView, ZoneView } from "@/src/lib/wherigo/game.type
 interface ObjectStatus {
   icon: IconName;
   tone: StatusTone;
-  /** Set when the icon marks a state, which then takes the place of the object's own picture. */
+  /** Set when the icon marks a state, and so stays as a badge on the object's own picture. */
   words?: string;
 }
 

@@ -26,6 +26,7 @@ export function PlayLayers({ session, cartridge, promptsShown }: PlayLayersProps
   if (cover === "journal") return <JournalView cartridgeId={cartridge.id} name={cartridge.name} />;
   if (cover === "menu") return <PlayMenu session={session} />;
   if (prompt && promptsShown && !cover) return <PromptCard session={session} prompt={prompt} />;
-  if (cover === "completion" || completionDue) return <CompletionDialog name={cartridge.name} />;
+  if (cover === "completion" || completionDue)
+    return <CompletionDialog session={session} cartridge={cartridge} />;
   return null;
 }

@@ -1,3 +1,4 @@
+import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
 import { Dialog } from "@/src/components/ui/dialog";
 import { Group } from "@/src/components/ui/group";
@@ -13,6 +14,7 @@ export function PlayMenu({ session }: { session: PlaySession }) {
   const muted = usePlayPrefs((prefs) => prefs.muted);
   const canReplay = usePlay((state) => state.canReplay);
   const completed = usePlay((state) => state.view?.completionCode !== undefined);
+  const status = usePlay((state) => state.view?.statusText);
   const speaker = session.runner?.speaker;
 
   function setSound(on: boolean) {
@@ -26,6 +28,11 @@ export function PlayMenu({ session }: { session: PlaySession }) {
       onDismiss={close}
       actions={<Button kind="outline" label="Close" onPress={close} />}
     >
+      {!!status && (
+        <AppText selectable reading>
+          {status}
+        </AppText>
+      )}
       <Group>
         <SwitchRow
           icon={muted ? "volume-mute-outline" : "volume-high-outline"}

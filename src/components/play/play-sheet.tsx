@@ -25,6 +25,8 @@ const LIST_LABELS: Record<ListName, string> = {
 };
 const [PEEK, HALF, TALL] = [0, 1, 2];
 const GRIP_HEIGHT = 20;
+/** Enough for a name and the way there. */
+const LEAST_BODY_HEIGHT = 150;
 /** Room above the tall sheet, for the GPS chip and a prompt's reminder. */
 const MAP_SLIVER = 116;
 
@@ -62,7 +64,9 @@ export function PlaySheet({ session, stageHeight, onCover }: PlaySheetProps) {
     const open = Math.max(index, HALF);
     if (!detail) return sheet.current?.snapToIndex(open);
     listIndex.current ??= open;
-    sheet.current?.snapToIndex(detail.kind === "zone" ? HALF : needsRoom(detail) ? TALL : open);
+    const cramped = half - headHeight < LEAST_BODY_HEIGHT;
+    if (detail.kind === "zone") sheet.current?.snapToIndex(cramped ? TALL : HALF);
+    else sheet.current?.snapToIndex(cramped || needsRoom(detail) ? TALL : open);
   });
   useEffect(() => {
     if (sheetCalls > 0) showWhatWasCalled();
@@ -97,6 +101,7 @@ export function PlaySheet({ session, stageHeight, onCover }: PlaySheetProps) {
         index={HALF}
         snapPoints={heights}
         animatedPosition={top}
+        onAnimate={(_, goal) => goal >= 0 && setIndex(goal)}
         onChange={(settled) => settled >= 0 && setIndex(settled)}
         animateOnMount={false}
         enableDynamicSizing={false}

@@ -3,13 +3,15 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
 import { Banner } from "@/src/components/ui/banner";
 import { Button } from "@/src/components/ui/button";
-import { SAVE_FAILURES, saveGame } from "@/src/features/play/play.leaving";
+import { useIsCovered } from "@/src/components/ui/overlay";
+import { saveGame } from "@/src/features/play/play.leaving";
 import type { PlaySession } from "@/src/features/play/play.session";
 import { setPromptAside, usePlay } from "@/src/features/play/play.store";
 import { stylesFor } from "@/src/theme/look";
-import { corner, space } from "@/src/theme/tokens";
+import { corner, space, TARGET } from "@/src/theme/tokens";
 
 const STATUS_SHOWN_MS = 8000;
+const MAP_BUTTON_ROOM = TARGET + space.sm;
 
 /** What floats just above the sheet: a failed save, the cartridge's status line, and a prompt that was set aside. */
 export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: number | undefined }) {
@@ -18,13 +20,12 @@ export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: n
   const status = usePlay((state) => state.view?.statusText);
   const waiting = usePlay((state) => (state.promptAside ? state.view?.prompt?.kind : undefined));
   return (
-    <View style={[styles.strip, bottom === undefined ? styles.onTop : { bottom }]}>
+    <View style={[styles.strip, bottom === undefined && styles.onTop]}>
       {saveFailure && (
         <View style={styles.alert}>
           <Banner
             tone="danger"
             title="Your progress is not being saved"
-            detail={SAVE_FAILURES[saveFailure]}
             action={{ label: "Try again", onPress: () => void saveGame(session) }}
           />
         </View>
@@ -39,6 +40,8 @@ export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: n
           style={styles.reminder}
         />
       )}
+      {/* It gives way, so that what does not fit over the map goes over the sheet and is not cut off. */}
+      <View style={[styles.sheetRoom, { height: Math.max(0, (bottom ?? 0) - space.sm) }]} />
     </View>
   );
 }
@@ -46,10 +49,12 @@ export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: n
 function StatusLine({ text }: { text: string }) {
   const styles = useStyles();
   const [shown, setShown] = useState(true);
+  const covered = useIsCovered();
   useEffect(() => {
+    if (covered) return;
     const timer = setTimeout(() => setShown(false), STATUS_SHOWN_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [covered]);
   if (!shown) return null;
   return (
     <View role="status" style={styles.status}>
@@ -63,23 +68,25 @@ function StatusLine({ text }: { text: string }) {
 const useStyles = stylesFor((colors) => ({
   strip: {
     position: "absolute",
-    left: 0,
-    right: 0,
+    inset: 0,
+    justifyContent: "flex-end",
     alignItems: "center",
     gap: space.sm,
     padding: space.sm,
     pointerEvents: "box-none",
   },
-  onTop: { top: 0 },
+  onTop: { justifyContent: "flex-start" },
+  sheetRoom: { flexShrink: 1, pointerEvents: "none" },
   alert: {
     alignSelf: "stretch",
+    marginRight: MAP_BUTTON_ROOM,
     borderRadius: corner.md,
     borderWidth: 1,
     borderColor: colors.danger,
     backgroundColor: colors.page,
   },
   status: {
-    maxWidth: "80%",
+    marginHorizontal: MAP_BUTTON_ROOM,
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: corner.md,

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CoordinateText } from "@/src/components/tools/coordinate-text";
+import { AppText } from "@/src/components/ui/app-text";
 import { Button } from "@/src/components/ui/button";
 import { Dialog } from "@/src/components/ui/dialog";
 import { Field } from "@/src/components/ui/field";
@@ -14,6 +15,7 @@ import { MediaPicture } from "./media-picture";
 
 /** The second half of a double tap, or a tap meant for the map, must not answer a prompt that has just appeared. */
 const SETTLING_MS = 300;
+const CHOICES_AT_A_GLANCE = 5;
 
 export function PromptCard({ session, prompt }: { session: PlaySession; prompt: Prompt }) {
   const canReplay = usePlay((state) => state.canReplay);
@@ -36,11 +38,13 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
     session.runner?.send({ type: "answer", promptId: id, answer: value });
   const { width, height } = useWindowDimensions();
   const roomy = width / systemTextScale() >= 280;
+  const choiceCount = prompt.kind === "choice" ? prompt.choices.length : 0;
   const setAside = () => setPromptAside(true);
   return (
     <Dialog
       title={kind === "message" ? "Message" : "Question"}
       page={page}
+      longActions={choiceCount > CHOICES_AT_A_GLANCE}
       onDismiss={setAside}
       headAction={
         <>
@@ -68,6 +72,11 @@ export function PromptCard({ session, prompt }: { session: PlaySession; prompt: 
       }
       actions={
         <View style={[styles.answers, settledPage !== page && styles.settling]}>
+          {choiceCount > CHOICES_AT_A_GLANCE && (
+            <AppText variant="label" tone="muted">
+              Choose one of {choiceCount}
+            </AppText>
+          )}
           {prompt.kind === "text" ? (
             <TextAnswer onAnswer={answer} />
           ) : (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardSafeView } from "@/src/services/keyboard";
@@ -14,6 +14,8 @@ interface DialogProps {
   headAction?: ReactNode;
   /** When it changes, the content starts again from its top. */
   page?: number;
+  /** The buttons are many, and scroll with the content. */
+  longActions?: boolean;
   /** Scrolls. */
   children?: ReactNode;
   /** Buttons, which stay in view under the content. */
@@ -29,11 +31,21 @@ export function Dialog({ title, onDismiss, ...card }: DialogProps) {
   );
 }
 
-function DialogCard({ title, headAction, page, children, actions }: Omit<DialogProps, "onDismiss">) {
+function DialogCard({
+  title,
+  headAction,
+  page,
+  longActions,
+  children,
+  actions,
+}: Omit<DialogProps, "onDismiss">) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // With large text on a small screen, buttons that stayed in view would leave no room for what they answer.
-  const together = useWindowDimensions().height / systemTextScale() < 480 && !!children;
+  const cramped = useWindowDimensions().height / systemTextScale() < 480;
+  const together = (cramped || longActions) && !!children;
+  const [frameHeight, setFrameHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <KeyboardSafeView style={styles.backdrop}>
       <View style={[styles.frame, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}>
@@ -48,7 +60,10 @@ function DialogCard({ title, headAction, page, children, actions }: Omit<DialogP
             <ScrollView
               key={page}
               tabIndex={0}
-              style={styles.scroll}
+              style={[styles.scroll, contentHeight > frameHeight + 3 && styles.overflowing]}
+              persistentScrollbar
+              onLayout={({ nativeEvent: { layout } }) => setFrameHeight(layout.height)}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
             >
@@ -59,6 +74,7 @@ function DialogCard({ title, headAction, page, children, actions }: Omit<DialogP
           {actions && !together && (
             <ScrollView
               style={styles.actionScroll}
+              persistentScrollbar
               contentContainerStyle={styles.actions}
               keyboardShouldPersistTaps="handled"
             >
@@ -94,9 +110,11 @@ const useStyles = stylesFor((colors) => ({
   },
   title: { flex: 1 },
   scroll: { flexGrow: 0, flexShrink: 1 },
+  // Text can end between two lines, and would then seem to be whole.
+  overflowing: { borderBottomWidth: 1, borderBottomColor: colors.outline },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.xs },
-  // Long text gives way first; a long list of buttons scrolls by itself.
-  actionScroll: { flexGrow: 0, flexShrink: 0, maxHeight: 340 },
+  // Long text gives way first; a long list of buttons scrolls by itself, and shows half of the sixth.
+  actionScroll: { flexGrow: 0, flexShrink: 0, maxHeight: 316 },
   inlineActions: { gap: space.sm },
   actions: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
 }));

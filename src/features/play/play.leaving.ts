@@ -7,7 +7,7 @@ import type { SavePoint } from "./play.saver";
 import type { PlaySession } from "./play.session";
 import { usePlay } from "./play.store";
 
-export const SAVE_FAILURES = {
+const SAVE_FAILURES = {
   storage:
     "The device's storage may be full. Your previous save is untouched. Free some space and save again.",
   cartridge:
@@ -69,7 +69,8 @@ export async function saveGame(session: PlaySession): Promise<boolean> {
 }
 
 /** Whether the player goes on leaving. */
-async function askAboutProgress(session: PlaySession, point: SavePoint, view: GameView) {
+async function askAboutProgress(session: PlaySession, point: SavePoint) {
+  const { view = point.view } = usePlay.getState();
   const choice = await ask({
     title: "Save before leaving?",
     message: describeDiscard(point, view),
@@ -84,14 +85,15 @@ async function askAboutProgress(session: PlaySession, point: SavePoint, view: Ga
 /** Settles what becomes of unsaved progress, and ends the game. False if the player stays. */
 export async function leaveGame(session: PlaySession): Promise<boolean> {
   const { runner } = session;
-  const { view, closing } = usePlay.getState();
+  const { closing } = usePlay.getState();
   usePlay.setState({ closing: false });
   // A broken game cannot be saved, and its recovery save is the way back in.
-  if (runner && view && !runner.broken) {
+  if (runner && !runner.broken) {
     session.hold(true);
+    await runner.saver.settled();
     // The cartridge has said to save, so reading its farewell raises no question.
     if (closing && runner.saver.unsaved) await runner.saver.save("checkpoint");
-    if (runner.saver.unsaved && !(await askAboutProgress(session, runner.saver.point, view))) {
+    if (runner.saver.unsaved && !(await askAboutProgress(session, runner.saver.point))) {
       session.hold(false);
       return false;
     }

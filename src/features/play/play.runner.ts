@@ -65,6 +65,12 @@ export class Runner {
     if (wait !== undefined) this.tickTimer = setTimeout(() => this.send({ type: "tick" }), wait);
   }
 
+  /** The player has seen the code. The farewell that came before it is no reason to ask about saving. */
+  closeCompletion(): void {
+    if (usePlay.getState().completionDue && this.saver.unsaved) void this.saver.save("checkpoint");
+    usePlay.setState({ completionDue: false, cover: undefined });
+  }
+
   /** Runs the cartridge's `OnEnd`, whose effects nobody is left to see. */
   end(): void {
     if (!this.stopped && !this.broken) this.game.send({ type: "end" });
@@ -95,7 +101,8 @@ export class Runner {
         haptics.success();
         return announce(`Entered ${effect.name}`);
       case "checkpoint":
-        return void this.saver.save("checkpoint");
+        // After an error it would replace the save that the player is being offered.
+        return usePlay.getState().trouble ? undefined : void this.saver.save("checkpoint");
       case "save-and-close":
         return void this.saver
           .save("checkpoint")

@@ -156,6 +156,15 @@ test("starting over keeps the old game, also past three new saves", async () => 
   expect(coins()).toEqual(["coin 1"]);
 });
 
+test("leaving while a save is being written waits for it, and asks nothing", async () => {
+  await savedWithOneCoin();
+  await tap("dig");
+  void saveGame(session);
+  expect(await leave()).toMatchObject({ left: true, asked: undefined });
+  await open(STORY);
+  expect(coins()).toHaveLength(2);
+});
+
 test("checkpoints never push out the user's saves", async () => {
   await savedWithOneCoin();
   for (let count = 0; count < 5; count++) await tap("checkpoint");
@@ -241,6 +250,25 @@ test("saving code that runs away is reported as the cartridge's fault", async ()
   await tap("trap");
   expect(await saveGame(session)).toBe(false);
   expect(state().trouble.problem.fatal).toBe(true);
+});
+
+test("saving code that asks to save and close is run once", async () => {
+  await open(`function cart:OnSync() log("sync"); Wherigo.Command("SaveClose") end`);
+  expect(await saveGame(session)).toBe(true);
+  expect(state().view.statusText).toBe("sync");
+});
+
+test("a checkpoint in a failing handler never replaces the save on offer", async () => {
+  await open(
+    `${STORY} button("botch", function() item("half", Player); cart:RequestSync(); error("oops") end)`,
+  );
+  await tap("botch");
+  require("./play.store").usePlay.setState({ trouble: undefined });
+  await pass(6000);
+  await tap("botch");
+  await session.open(state().trouble.lastSave);
+  await pass(50);
+  expect(coins()).toEqual(["half"]);
 });
 
 test("completion saves, and the code outlives starting over", async () => {

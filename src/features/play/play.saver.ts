@@ -29,6 +29,7 @@ export class Saver {
   private lastRecoveryAt = -Infinity;
   private recoveryTimer?: ReturnType<typeof setTimeout>;
   private stopped = false;
+  private saving?: Promise<unknown>;
 
   constructor(
     private readonly cartridgeId: string,
@@ -74,11 +75,18 @@ export class Saver {
 
   /** Whether it was written. */
   async save(kind: "user" | "checkpoint"): Promise<boolean> {
-    const point = await this.write(kind);
+    const writing = this.write(kind);
+    this.saving = writing;
+    const point = await writing;
     if (!point || this.stopped) return !!point;
     this.point = point;
     usePlay.setState({ unsaved: this.unsaved });
     return true;
+  }
+
+  /** Waits for the saves under way, after which `unsaved` is right. */
+  async settled(): Promise<void> {
+    await this.saving;
   }
 
   /** Keeps the newest save as it was before a script error. The state after the error has yet to be written. */

@@ -165,6 +165,9 @@ test("a prompt vibrates in pocket mode, and a list that changed is marked until 
   expect(state().marked).toEqual(["inventory"]);
   showList("inventory");
   expect(state().marked).toEqual([]);
+  await leave("Save");
+  await open(WALK);
+  expect(state().marked).toEqual([]);
 });
 
 test("a timer that asks again and again neither reopens its question nor wipes the draft", async () => {

@@ -143,7 +143,8 @@ export class PlaySession {
       markInProgress(this.cartridgeId);
       this.runner = new Runner(this.cartridgeId, game, point);
       this.runner.follow(opening);
-      usePlay.setState({ phase: "playing" });
+      // What a save holds is no news.
+      usePlay.setState({ phase: "playing", ...(source.from && { marked: [] }) });
       this.review();
       const latest = usePlay.getState().position;
       if (latest && latest !== position) this.move(latest);

@@ -125,7 +125,7 @@ export class Session implements Game {
         step.effects.find((effect) => effect.type === "problem")?.problem,
       );
     // A request to save, made while saving, is served already.
-    const effects = step.effects.filter(({ type }) => type !== "checkpoint");
+    const effects = step.effects.filter(({ type }) => type !== "checkpoint" && type !== "save-and-close");
     const { reportedErrors, completed, progress } = this;
     try {
       const saved = { reportedErrors, completed, progress, ...this.world.save() };
