@@ -3,6 +3,7 @@ import { compileLua } from "@/scripts/lua51";
 import type { Coordinate } from "@/src/lib/geo/coordinate";
 import { destinationOf } from "@/src/lib/geo/sphere";
 import { packCartridge, type CartridgeParts } from "@/src/lib/gwc/testing/pack-cartridge";
+import { importCartridge } from "./library";
 import { expect } from "./test";
 
 export const TAMPERE = { lat: 61.4975, lon: 23.76 };
@@ -41,22 +42,13 @@ export async function addSample(page: Page) {
   await expect(button(page, "Play")).toBeEnabled();
 }
 
-/** Imports a .gwc, and ends on its detail screen. */
-export async function addCartridge(page: Page, buffer: Buffer, name: string | RegExp) {
+/** Imports a cartridge that is compiled here from Lua source, and ends on its detail screen. */
+export async function addScript(page: Page, source: string, parts: Partial<CartridgeParts> = {}) {
+  const { name = "Test walk" } = parts;
   await page.goto("/cartridges");
-  const chooser = page.waitForEvent("filechooser");
-  await press(page, "Import");
-  await (await chooser).setFiles({ name: "test.gwc", mimeType: "application/octet-stream", buffer });
+  await importCartridge(page, Buffer.from(packCartridge({ chunk: compileLua(source), ...parts, name })));
   await page.getByRole("button", { name }).click();
 }
-
-/** The same, for a cartridge that is compiled here from Lua source. */
-export const addScript = (page: Page, source: string, parts: Partial<CartridgeParts> = {}) =>
-  addCartridge(
-    page,
-    Buffer.from(packCartridge({ chunk: compileLua(source), name: "Test walk", ...parts })),
-    parts.name ?? "Test walk",
-  );
 
 /** Ends on the map, at the sample's start, with its welcome answered. */
 export async function startSample(page: Page) {

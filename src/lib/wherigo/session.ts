@@ -5,16 +5,15 @@ import type {
   Fix,
   Game,
   GameCommand,
-  GameEffect,
   GameHost,
   GameProgram,
   GameStep,
-  GameView,
   ObjectId,
   ScriptProblem,
 } from "./game.types";
 import { isTruthy } from "./lua-values";
 import { fatalProblem, handlerProblem } from "./problems";
+import { type Cause, causeOf, showsNothingNew } from "./progress";
 import { SaveError } from "./save-error";
 import { encodeSave, type SavedGame } from "./save-format";
 import { ViewBuilder } from "./view";
@@ -25,26 +24,6 @@ const COMMAND_LIMIT_MS = 5_000;
 /** wherigo.com refuses a longer code. */
 const COMPLETION_CODE_LENGTH = 15;
 const REMEMBERED_ERRORS = 20;
-
-/**
- * Who set a step off. An error that the world repeats on every tick or fix is reported only once, and what the
- * cartridge does on being saved, restored or left is not progress.
- */
-type Cause = "player" | "walk" | "clock" | "bookkeeping";
-
-const CAUSES: Partial<Record<GameCommand["type"], Cause>> = {
-  fix: "walk",
-  unpause: "walk",
-  tick: "clock",
-  end: "bookkeeping",
-};
-
-const STORY_PARTS = ["zones", "items", "inventory", "tasks", "detail", "prompt", "journal"] as const;
-const PASSING_EFFECTS: GameEffect["type"][] = ["sound", "beep", "stop-sound", "screen"];
-
-const showsNothingNew = (before: GameView, { view, effects }: GameStep) =>
-  STORY_PARTS.every((part) => view[part] === before[part]) &&
-  effects.every(({ type }) => PASSING_EFFECTS.includes(type));
 
 const isUsable = ({ lat, lon }: Fix) => Math.abs(lat) <= 90 && Number.isFinite(lon);
 
@@ -109,7 +88,7 @@ export class Session implements Game {
   }
 
   send(command: GameCommand): GameStep {
-    return this.step(CAUSES[command.type] ?? "player", () => this.perform(command));
+    return this.step(causeOf(command), () => this.perform(command));
   }
 
   nextTickInMs() {
