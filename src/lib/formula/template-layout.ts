@@ -69,7 +69,12 @@ function fieldsOf(hemisphere: Token, half: Token[], name: string): Token[][] {
   if (degrees.length === 0 || minutes.length === 0) throw lacks("degrees and minutes");
   if (pointAt >= 0 && fraction.length === 0) throw lacks("digits after its point");
   const secondPoint = fraction.find(outermost("point"));
-  if (secondPoint) throw new Fault("syntax", secondPoint, `The ${name} has a second decimal point.`);
+  if (secondPoint)
+    throw new Fault(
+      "syntax",
+      secondPoint,
+      `The ${name} has a second decimal point. Write an offset in thousandths, as in 29.850 + ABC.`,
+    );
   return [degrees, minutes, fraction];
 }
 
@@ -82,7 +87,10 @@ function longitudeStarts(tokens: Token[], north: Token) {
     return (isCapital(token) === isCapital(north) ? 4 : 0) + (standsApart ? 2 : 0) + (startsWord ? 0 : 1);
   };
   const marks = tokens.flatMap((token, at) => (outermost("degree")(token) ? [at] : []));
-  const points = tokens.flatMap((token, at) => (token.text === "." && token.depth === 0 ? [at] : []));
+  const isOffset = (at: number) => tokens[at - 1]?.text === "0" && /^[+-]$/.test(tokens[at - 2]?.kind ?? "");
+  const points = tokens.flatMap((token, at) =>
+    token.text === "." && token.depth === 0 && !isOffset(at) ? [at] : [],
+  );
   const end = Math.min(marks[1] ?? Infinity, points[1] ?? Infinity);
   return tokens
     .flatMap((token, at) =>

@@ -78,3 +78,13 @@ test("the hemispheres are not variables", () => {
   expect(lettersInTemplate("N 61° 29.ABC E 0")).toEqual([..."ABC"]);
   expect(lettersInTemplate("N 61° 2n.sew E 023° 45.600")).toEqual([..."ENSW"]);
 });
+
+test("an offset in decimal minutes is refused with the way to write it", () => {
+  const values = { A: 1, B: 2, C: 5 };
+  expect(solveTemplate("N 61° 29.850 + 0.ABC E 023° 45.600 - 0.CBA", values)).toMatchObject({
+    error: { start: 16, message: expect.stringContaining("Write an offset in thousandths") },
+  });
+  expect(solveTemplate("N 61° 29.850 + ABC E 023° 45.600 - CBA", values)).toMatchObject({
+    coordinate: { lat: expect.closeTo(61 + 29.975 / 60, 9), lon: expect.closeTo(23 + 45.079 / 60, 9) },
+  });
+});
