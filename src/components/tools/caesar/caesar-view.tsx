@@ -22,12 +22,14 @@ const MOST_PANELS = 3;
 
 export function CaesarView() {
   const caesar = useCaesar();
-  const { rules, turn, setTurn } = caesar;
+  const { text, rules, turn, setTurn } = caesar;
   const page = useRef<ToolPageHandle>(null);
-  // What lies under the wheel may lag a keystroke behind.
-  const text = useDeferredValue(caesar.text);
+
   const guess = guessShift(text, rules);
   const bars = barsOf(guess, turn.decoding);
+  // What lies further down may lag a keystroke behind.
+  const laggingText = useDeferredValue(text);
+  const laggingBars = useDeferredValue(bars);
 
   function showOnWheel(chosen: Turn) {
     setTurn(chosen);
@@ -54,7 +56,7 @@ export function CaesarView() {
       )}
       <CaesarDesk caesar={caesar} bars={bars} />
       <LikeliestReading text={text} rules={rules} guess={guess} turn={turn} onChoose={showOnWheel} />
-      <CoordinatesInResult text={text} shift={forwardShift(turn)} rules={rules} />
+      <CoordinatesInResult text={laggingText} shift={forwardShift(turn)} rules={rules} />
       <Group>
         <SwitchRow
           title="Keep [bracketed] text"
@@ -69,11 +71,11 @@ export function CaesarView() {
           onChange={caesar.setFinnishLetters}
         />
       </Group>
-      {guess.verdict !== "no-letters" && (
+      {guess.verdict !== "no-letters" && laggingText !== "" && (
         <ShiftTable
-          text={text}
+          text={laggingText}
           rules={rules}
-          bars={bars}
+          bars={laggingBars}
           shift={turn.shift}
           decoding={turn.decoding}
           onChoose={showOnWheel}

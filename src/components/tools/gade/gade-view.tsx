@@ -10,10 +10,14 @@ import { corner, font, space } from "@/src/theme/tokens";
 import { GadeBoard } from "./gade-board";
 import { GadeResult } from "./gade-result";
 
+/** Characters of answer and formula. */
+const LARGE = 100;
+
 export function GadeView() {
   const gade = useGade();
-  // The picture may lag a keystroke behind; the fields may not.
-  const shown = useDeferredValue(gade);
+  // A large picture may lag a keystroke behind; the fields and the result may not.
+  const lagging = useDeferredValue(gade);
+  const drawn = gade.answer.length + gade.formula.length > LARGE ? lagging : gade;
   const { digitCount } = gade.row;
   const converts = gade.letterMode === "convert";
   return (
@@ -43,7 +47,7 @@ export function GadeView() {
         onChange={(on) => gade.setLetterMode(on ? "convert" : "skip")}
         style={styles.switch}
       />
-      <GadeBoard gade={shown} />
+      <GadeBoard gade={drawn} />
       <Field
         label="Formula"
         multiline
@@ -54,7 +58,7 @@ export function GadeView() {
         onChangeText={gade.setFormula}
         style={styles.input}
       />
-      <GadeResult gade={shown} />
+      <GadeResult gade={gade} />
       <Group>
         <SwitchRow
           title="Repeat the row"
