@@ -4,14 +4,16 @@ import { AppFrame } from "@/src/components/providers/app-frame";
 import { watchIncomingFiles } from "@/src/features/cartridges/incoming-files";
 import { useNewPostAlerts } from "@/src/features/notifications/notifications.hooks";
 import { pushService } from "@/src/features/notifications/notifications.service";
-import { loadRecords } from "@/src/services/storage/records";
+import { areRecordsLoaded, loadRecords } from "@/src/services/storage/records";
 import { fetchScreens } from "./screen-loader";
 import { StackNavigator } from "./stack-navigator";
 
 void preventAutoHideAsync();
+// Asked for before the first render, so that the reading and React's own start overlap.
+void loadRecords();
 
 export function AppRoot() {
-  const [loaded, setLoaded] = useState(false);
+  const [loaded, setLoaded] = useState(areRecordsLoaded);
   useEffect(() => void loadRecords().then(() => setLoaded(true)), []);
   useEffect(() => watchIncomingFiles(), []);
   return loaded && <LoadedApp />;

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { useRef } from "react";
+import { createElement, useRef } from "react";
 import { View } from "react-native";
 import { SampleBanner } from "@/src/components/settings/sample-banner";
 import { AppText } from "@/src/components/ui/app-text";
@@ -15,7 +15,11 @@ import { usePostList } from "@/src/features/blog/blog.hooks";
 import type { PostSummary } from "@/src/lib/wordpress/post.types";
 import { stylesFor } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
-import { PostList } from "./post-list";
+
+/** The list and picture libraries wait until there are posts, so that the title shows sooner. */
+const PostList: typeof import("./post-list").PostList = (props) =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  createElement(require("./post-list").PostList, props);
 
 export function BlogView() {
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { NavigationContainer, type Theme } from "@react-navigation/native";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { Dimensions, useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { OverlayHost } from "@/src/components/ui/overlay";
 import { useSettings } from "@/src/features/settings/settings.store";
@@ -17,6 +17,12 @@ import { palettes, type Scheme } from "@/src/theme/palette";
 import { QuestionDialog } from "./question-dialog";
 import { StorageAlert } from "./storage-alert";
 import { ToastOutlet } from "./toast-outlet";
+
+/** A browser tells its insets only after a render, and without any the provider would render nothing. */
+const UNMEASURED = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, ...Dimensions.get("window") },
+};
 
 const systemFont = (fontWeight: "400" | "500" | "600" | "700") => ({ fontFamily: "System", fontWeight });
 
@@ -44,22 +50,23 @@ export function AppFrame({ children, onReady }: { children: ReactNode; onReady()
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SchemeContext value={scheme}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
           <KeyboardProvider>
             <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-            <NavigationContainer
-              ref={navigationRef}
-              linking={appLinks}
-              theme={navigationTheme(scheme)}
-              onReady={onReady}
-            >
-              <PersistQueryClientProvider client={serverCache} persistOptions={serverCachePersistence}>
+            {/* Outside, so that the saved posts are read while the navigator waits for the opening link. */}
+            <PersistQueryClientProvider client={serverCache} persistOptions={serverCachePersistence}>
+              <NavigationContainer
+                ref={navigationRef}
+                linking={appLinks}
+                theme={navigationTheme(scheme)}
+                onReady={onReady}
+              >
                 <OverlayHost>{children}</OverlayHost>
-              </PersistQueryClientProvider>
-              <QuestionDialog />
-              <StorageAlert />
-              <ToastOutlet />
-            </NavigationContainer>
+                <QuestionDialog />
+                <StorageAlert />
+                <ToastOutlet />
+              </NavigationContainer>
+            </PersistQueryClientProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </SchemeContext>

@@ -7,13 +7,17 @@ import { DownloadError } from "@/src/services/network/download-error";
 /* eslint-disable @typescript-eslint/no-require-imports -- the saved list must show without loading an HTML parser */
 const replyReader = (): typeof import("@/src/lib/wordpress/read-posts") =>
   require("@/src/lib/wordpress/read-posts");
-const sampleFetcher = (): Fetcher => require("./sample/sample-blog").fetchSample;
+const fetchSample: Fetcher = async (url, init) => {
+  // As from a server, the reply comes after the saved list has been drawn.
+  await new Promise((resume) => setTimeout(resume));
+  return require("./sample/sample-blog").fetchSample(url, init);
+};
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 async function request(blog: string, url: string, signal?: AbortSignal) {
   const { bytes, headers } = await download(url, {
     signal,
-    fetcher: blog ? undefined : sampleFetcher(),
+    fetcher: blog ? undefined : fetchSample,
   });
   const { readReply, toPost } = replyReader();
   const reply = readReply(new TextDecoder().decode(bytes));

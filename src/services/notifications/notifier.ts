@@ -1,36 +1,38 @@
-import * as Notifications from "expo-notifications";
+import type { NotificationResponse } from "expo-notifications";
 import type { Notifier } from "./notifier.types";
 
 const channelId = "new-posts";
 
-// Checks run while the app is in front, where the default is to show nothing.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- the first frame does not wait for it
+const system = (): typeof import("expo-notifications") => require("expo-notifications");
 
 /** Android needs a channel before it will ask or show. Elsewhere this does nothing. */
 const ensureChannel = () =>
-  Notifications.setNotificationChannelAsync(channelId, {
+  system().setNotificationChannelAsync(channelId, {
     name: "New posts",
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: system().AndroidImportance.HIGH,
   });
 
 export const notifier: Notifier = {
   async requestPermission() {
     await ensureChannel();
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return (await system().requestPermissionsAsync()).granted;
   },
 
   async show({ postId, title, body }) {
-    if (!(await Notifications.getPermissionsAsync()).granted) return false;
+    if (!(await system().getPermissionsAsync()).granted) return false;
     await ensureChannel();
+    // Checks run while the app is in front, where the default is to show nothing.
+    system().setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
     // A trigger that names only a channel fires at once.
-    await Notifications.scheduleNotificationAsync({
+    await system().scheduleNotificationAsync({
       content: { title, body, data: { postId } },
       trigger: { channelId },
     });
@@ -39,17 +41,17 @@ export const notifier: Notifier = {
 
   onTap(listener) {
     let lastHandled: string | undefined;
-    function handle(response: Notifications.NotificationResponse | null) {
+    function handle(response: NotificationResponse | null) {
       const request = response?.notification.request;
       const postId = request?.content.data?.postId;
       // The tap that starts the app can arrive by both ways.
       if (typeof postId !== "number" || request?.identifier === lastHandled) return;
       lastHandled = request?.identifier;
-      Notifications.clearLastNotificationResponse();
+      system().clearLastNotificationResponse();
       listener(postId);
     }
-    const taps = Notifications.addNotificationResponseReceivedListener(handle);
-    handle(Notifications.getLastNotificationResponse());
+    const taps = system().addNotificationResponseReceivedListener(handle);
+    handle(system().getLastNotificationResponse());
     return () => taps.remove();
   },
 };

@@ -24,6 +24,8 @@ export function loadRecords(): Promise<void> {
   return (loading ??= readAll().then((read) => void (records = read)));
 }
 
+export const areRecordsLoaded = (): boolean => records !== undefined;
+
 /** Gives `read` the record's text: `undefined` if there is none, `null` if it cannot be read. Sync once loaded. */
 export function withRecord<T>(name: string, read: (text: string | null | undefined) => T): T | Promise<T> {
   if (!records) return loadRecords().then(() => withRecord(name, read));
