@@ -10,7 +10,8 @@ const replyReader = (): typeof import("@/src/lib/wordpress/read-posts") =>
 const fetchSample: Fetcher = async (url, init) => {
   // As from a server, the reply comes after the saved list has been drawn.
   await new Promise((resume) => setTimeout(resume));
-  return require("./sample/sample-blog").fetchSample(url, init);
+  const sample: typeof import("./sample/sample-blog") = require("./sample/sample-blog");
+  return sample.fetchSample(url, init);
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 
