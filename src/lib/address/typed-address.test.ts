@@ -9,6 +9,14 @@ test.each([
   ["https://example.org/?rest_route=/wp/v2/posts#top", "https://example.org"],
   ["https://example.org/index.php", "https://example.org"],
   ["https://example.org/wp-json/wp/v2/posts", "https://example.org/wp-json/wp/v2"],
+  ["\u200bexample.org\u200e", "https://example.org"],
+  ["<https://example.org/blogi/>.", "https://example.org/blogi"],
+  ["”example.org”", "https://example.org"],
+  ["example.org.", "https://example.org"],
+  ["example.org/blogi/wp-admin/edit.php?paged=2", "https://example.org/blogi"],
+  ["example.org/wp-login.php", "https://example.org"],
+  ["example.org/index.php/2024/06/a-post/", "https://example.org"],
+  ["Katkot.WordPress.com/2024/06/14/a-post/", "https://katkot.wordpress.com"],
   ["  ", ""],
 ])("reads the blog address %j", (typed, address) => expect(readBlogAddress(typed)).toEqual({ address }));
 
@@ -21,6 +29,14 @@ test.each([
   ["https://", "not a web address"],
   ["anna@example.org", "before @"],
 ])("names what is wrong with %j", (typed, words) => expect(readBlogAddress(typed).problem).toContain(words));
+
+test("a Google calendar's page stands for its feed", () => {
+  const page =
+    "https://calendar.google.com/calendar/u/0/embed?src=abc%40group.calendar.google.com&ctz=Europe";
+  expect(readCalendarAddress(page).address).toBe(
+    "https://calendar.google.com/calendar/ical/abc%40group.calendar.google.com/public/basic.ics",
+  );
+});
 
 test("a calendar address keeps its query, and may be webcal", () => {
   expect(readCalendarAddress(" WEBCAL://example.org/events/?ical=1")).toEqual({
