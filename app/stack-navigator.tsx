@@ -1,18 +1,24 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { FaultBoundary } from "@/src/components/ui/fault-boundary";
+import { Platform } from "react-native";
+import { HeaderTitle } from "@/src/components/ui/header-title";
 import { IconButton } from "@/src/components/ui/icon-button";
+import { ScreenFrame } from "@/src/components/ui/screen-frame";
 import type { StackRoutes } from "@/src/navigation/routes";
 import { toolRoute, TOOLS } from "@/src/navigation/tool-list";
+import { useWantsStillness } from "@/src/services/reduced-motion";
 import { screenOf } from "./screen-loader";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function StackNavigator() {
+  const isStill = useWantsStillness();
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <FaultBoundary>{children}</FaultBoundary>}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       screenOptions={({ navigation }) => ({
+        animation: isStill ? "none" : "default",
+        headerTitle: Platform.OS === "web" ? (title) => <HeaderTitle {...title} /> : undefined,
         headerTitleAlign: "center",
         headerTitleStyle: { fontSize: 17, fontWeight: "600" },
         headerShadowVisible: false,
@@ -29,7 +35,7 @@ export function StackNavigator() {
       <Stack.Screen
         name="Post"
         getComponent={screenOf("Post")}
-        options={{ headerTitle: () => null, animation: "fade_from_bottom" }}
+        options={{ animation: isStill ? "none" : "fade_from_bottom" }}
       />
       <Stack.Screen name="Souvenir" getComponent={screenOf("Souvenir")} options={{ title: "Souvenir" }} />
       <Stack.Screen name="Cartridge" getComponent={screenOf("Cartridge")} options={{ title: "Cartridge" }} />
@@ -47,6 +53,7 @@ export function StackNavigator() {
           options={{ title }}
         />
       ))}
+      <Stack.Screen name="NotFound" getComponent={screenOf("NotFound")} options={{ title: "Not found" }} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { FaultBoundary } from "@/src/components/ui/fault-boundary";
 import { Icon, type IconName } from "@/src/components/ui/icon";
+import { ScreenFrame } from "@/src/components/ui/screen-frame";
 import type { TabRoutes } from "@/src/navigation/routes";
 import { useColors } from "@/src/theme/look";
 import { TAB_BAR_HEIGHT } from "@/src/theme/tokens";
@@ -21,7 +21,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenLayout={({ children }) => <FaultBoundary>{children}</FaultBoundary>}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

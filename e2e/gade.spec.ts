@@ -37,9 +37,9 @@ test("a typed answer becomes the final, and a slot traces its digit back", async
   await expect(result.getByText("N 61° 29.850 E 023° 45.600")).toBeInViewport();
   await expect(result).toContainText(/1\.00 km from you.*Digit sum51.*Digital root6.*A=1 B=7 C=7 D=9 E=0/);
   await expect(page.getByRole("img", { name: /The answer gives 4 of the row’s 11 digits/ })).toBeAttached();
-  await expect(button(page, "Slot A is 1, changed")).toBeVisible();
+  await expect(button(page, "Slot A=1, changed")).toBeVisible();
 
-  await button(page, "Slot D is 9").tap();
+  await button(page, "Slot D=9").tap();
   await expect(page.getByTestId("story")).toHaveText("D is 9, a digit of the answer.");
   await expect(page.getByTestId("trace")).toHaveAttribute("d", /^(M[^M]+){2}$/);
   await button(page, "Tile E is 0, filled in").tap();

@@ -8,7 +8,13 @@ export default function PostRoute({ navigation, route: { params = {} } }: RouteP
   const query = useWholePost(params);
   const post = query.data;
   useLayoutEffect(() => {
-    if (post) navigation.setOptions({ title: post.title, headerRight: () => <PostActions post={post} /> });
+    if (!post) return;
+    navigation.setOptions({
+      title: post.title,
+      // An article starts with its own title.
+      ...(!post.isProtected && { headerTitle: () => null }),
+      headerRight: () => <PostActions post={post} />,
+    });
   }, [navigation, post]);
   return <PostView query={query} anchor={params.anchor} />;
 }

@@ -1,17 +1,28 @@
 import { getActionFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import { isPlaying, type StackRoutes } from "./routes";
+import { isPlaying, type StackRoutes, type TabRoutes } from "./routes";
 import { toolRoute, TOOLS } from "./tool-list";
+
+const TAB_PATHS: Record<keyof TabRoutes, string> = {
+  Blog: "blog",
+  Souvenirs: "souvenirs",
+  Cartridges: "cartridges",
+  Tools: "tools",
+  Settings: "settings",
+};
 
 export const appLinks: LinkingOptions<StackRoutes> = {
   prefixes: [createURL("/")],
-  // A game opened by its link, or reloaded, goes back to its cartridge and then to the library.
+  // Back leads to the tab that the link's first word names, and from a game to its cartridge first.
   getStateFromPath(path, config) {
-    const state = getStateFromPath(path, config);
-    const play = state?.routes.find(({ name }) => name === "Play");
-    if (!play) return state;
-    const library = { name: "Tabs", state: { routes: [{ name: "Cartridges" }] } };
-    return { index: 2, routes: [library, { name: "Cartridge", params: play.params }, play] };
+    const state = getStateFromPath(path.replace(/^\/?index\.html/, ""), config);
+    const firstWord = /\w+/.exec(path)?.[0];
+    const [tab] = Object.entries(TAB_PATHS).find(([, tabPath]) => tabPath === firstWord) ?? [];
+    const screen = state?.routes[1];
+    if (!tab || !screen) return state;
+    const between = screen.name === "Play" ? [{ name: "Cartridge", params: screen.params }] : [];
+    const routes = [{ name: "Tabs", state: { routes: [{ name: tab }] } }, ...between, screen];
+    return { index: routes.length - 1, routes };
   },
   // Over a game, a cartridge's screens could start a second game or delete this one. With no action the link
   // resets the stack, which leaves the game in the usual way.
@@ -30,15 +41,8 @@ export const appLinks: LinkingOptions<StackRoutes> = {
       Cartridge: "cartridges/:cartridgeId",
       Play: "cartridges/:cartridgeId/play",
       ToolsOverGame: "tools/over-game",
-      Tabs: {
-        screens: {
-          Blog: "blog",
-          Souvenirs: "souvenirs",
-          Cartridges: "cartridges",
-          Tools: "tools",
-          Settings: "settings",
-        },
-      },
+      NotFound: "*",
+      Tabs: { screens: TAB_PATHS },
     },
   },
 };

@@ -7,7 +7,8 @@ export type TabRoutes = {
   Souvenirs: undefined;
   Cartridges: undefined;
   Tools: undefined;
-  Settings: undefined;
+  /** `address` is the field to start in. */
+  Settings: { address?: "blog" | "calendar" } | undefined;
 };
 
 export type StackRoutes = ToolRoutes & {
@@ -20,6 +21,7 @@ export type StackRoutes = ToolRoutes & {
   Play: { cartridgeId: string };
   /** The tools hub above the play screen, so that Back returns to the game. */
   ToolsOverGame: undefined;
+  NotFound: undefined;
 };
 
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

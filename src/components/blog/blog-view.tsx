@@ -35,7 +35,7 @@ export function BlogView() {
     void refresh();
   }
 
-  const sampleBanner = isSample ? <SampleBanner style={styles.inset} /> : null;
+  const sampleBanner = isSample ? <SampleBanner address="blog" style={styles.inset} /> : null;
 
   return (
     <TabPage

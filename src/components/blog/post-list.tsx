@@ -8,16 +8,11 @@ import { PostCard } from "./post-card";
 
 interface PostListProps extends Omit<FlashListProps<PostSummary>, "renderItem"> {
   isLoadingMore: boolean;
+  compact?: boolean;
   ref?: RefObject<FlashListRef<PostSummary> | null>;
 }
 
-const renderCard = ({ item }: { item: PostSummary }) => (
-  <FaultBoundary fallback={<></>}>
-    <PostCard post={item} />
-  </FaultBoundary>
-);
-
-export function PostList({ isLoadingMore, ref, ...props }: PostListProps) {
+export function PostList({ isLoadingMore, compact, ref, ...props }: PostListProps) {
   const ownRef = useRef<FlashListRef<PostSummary>>(null);
   const list = ref ?? ownRef;
   const notePlace = useKeptPlace(list);
@@ -26,7 +21,11 @@ export function PostList({ isLoadingMore, ref, ...props }: PostListProps) {
       {...props}
       ref={list}
       onScroll={notePlace}
-      renderItem={renderCard}
+      renderItem={({ item }) => (
+        <FaultBoundary fallback={<></>}>
+          <PostCard post={item} compact={compact} />
+        </FaultBoundary>
+      )}
       keyExtractor={({ id }) => String(id)}
       getItemType={({ leadImageUrl }) => (leadImageUrl ? "picture" : "text")}
       // Otherwise a new post would arrive above the top edge, unseen.

@@ -1,4 +1,5 @@
 import { Button } from "@/src/components/ui/button";
+import { DeadEnd } from "@/src/components/ui/dead-end";
 import { EmptyState, Loading } from "@/src/components/ui/empty-state";
 import { ScrollPage } from "@/src/components/ui/page";
 import { openInBrowser } from "@/src/features/blog/blog.actions";
@@ -16,6 +17,15 @@ export function PostView({
 }: PostViewProps) {
   if (isPending) return <Loading label="Loading the post" />;
   if (post && !post.isProtected) return <ArticleView key={post.id} post={post} anchor={anchor} />;
+  if (!post && !error)
+    return (
+      <DeadEnd
+        tab="Blog"
+        icon="newspaper-outline"
+        title="The blog has no such post"
+        hint="It may have been renamed or taken down."
+      />
+    );
   return (
     <ScrollPage>
       {post ? (
@@ -26,20 +36,14 @@ export function PostView({
         >
           <Button label="Open in browser" onPress={() => openInBrowser(post.link)} />
         </EmptyState>
-      ) : error ? (
+      ) : (
         <EmptyState
           icon="cloud-offline-outline"
           title="This post is not saved. Connect to load."
-          hint={error.message}
+          hint={error?.message}
         >
           <Button label="Try again" busy={isFetching} onPress={() => void refetch()} />
         </EmptyState>
-      ) : (
-        <EmptyState
-          icon="newspaper-outline"
-          title="The blog has no such post"
-          hint="It may have been renamed or taken down. Go back and search for it."
-        />
       )}
     </ScrollPage>
   );

@@ -8,7 +8,7 @@ import { Icon } from "@/src/components/ui/icon";
 import { IconButton } from "@/src/components/ui/icon-button";
 import { usePostSearch } from "@/src/features/blog/blog.hooks";
 import { announce } from "@/src/services/announce";
-import { MAX_CONTENT_WIDTH, space } from "@/src/theme/tokens";
+import { MAX_CONTENT_WIDTH, space, systemTextScale } from "@/src/theme/tokens";
 import { PostList } from "./post-list";
 
 export function SearchView() {
@@ -65,6 +65,7 @@ export function SearchView() {
       </View>
       <PostList
         key={query}
+        compact={systemTextScale() < 1.5}
         data={posts}
         ListEmptyComponent={emptyState}
         isLoadingMore={isLoadingMore}

@@ -4,8 +4,6 @@ import { EarlierSaves } from "@/src/components/saves/earlier-saves";
 import { PlayActions } from "@/src/components/saves/play-actions";
 import { AppText } from "@/src/components/ui/app-text";
 import { Banner } from "@/src/components/ui/banner";
-import { Button } from "@/src/components/ui/button";
-import { EmptyState } from "@/src/components/ui/empty-state";
 import { Group } from "@/src/components/ui/group";
 import { ScrollPage } from "@/src/components/ui/page";
 import { Row } from "@/src/components/ui/row";
@@ -17,24 +15,14 @@ import { CartridgeArtwork, POSTER_RATIO } from "./cartridge-artwork";
 import { cartridgeFacts } from "./cartridge-facts";
 import { CartridgeStatus } from "./cartridge-status";
 import { CompletionCard } from "./completion-card";
+import { MissingCartridge } from "./missing-cartridge";
 import { StartGroup } from "./start-group";
 
 export function CartridgeDetail({ cartridgeId }: { cartridgeId: string }) {
   const navigation = useNavigation();
   const current = useCartridge(cartridgeId);
   const showLibrary = () => navigation.navigate("Tabs", { screen: "Cartridges" }, { pop: true });
-  if (current) return <Detail cartridge={current} onDelete={showLibrary} />;
-  return (
-    <ScrollPage>
-      <EmptyState
-        icon="help-circle-outline"
-        title="This cartridge is not in your library"
-        hint="It has been deleted, or it was imported on another device."
-      >
-        <Button label="Open the library" onPress={showLibrary} />
-      </EmptyState>
-    </ScrollPage>
-  );
+  return current ? <Detail cartridge={current} onDelete={showLibrary} /> : <MissingCartridge />;
 }
 
 function Detail({ cartridge, onDelete }: { cartridge: Cartridge; onDelete(): void }) {

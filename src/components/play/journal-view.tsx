@@ -41,6 +41,7 @@ export function JournalView({ cartridgeId, name }: { cartridgeId: string; name: 
           </AppText>
           <IconButton
             icon="share-outline"
+            tone="accent"
             label="Share the journal"
             disabled={journal.length === 0}
             onPress={() => shareJournal(name, journal)}

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { EmptyState } from "@/src/components/ui/empty-state";
+import { MissingCartridge } from "@/src/components/cartridges/missing-cartridge";
 import { useCartridge } from "@/src/features/cartridges/cartridges.hooks";
 import type { Cartridge } from "@/src/features/cartridges/cartridges.store";
 import { usePlaySession } from "@/src/features/play/play.hooks";
@@ -16,14 +16,7 @@ import { WaitingPanel } from "./waiting-panel";
 
 export function PlayView({ cartridgeId }: { cartridgeId: string }) {
   const cartridge = useCartridge(cartridgeId);
-  if (!cartridge)
-    return (
-      <EmptyState
-        icon="game-controller-outline"
-        title="This cartridge is not in your library"
-        hint="Go back and import it first."
-      />
-    );
+  if (!cartridge) return <MissingCartridge />;
   return <GameInPlay key={cartridge.id} cartridge={cartridge} />;
 }
 

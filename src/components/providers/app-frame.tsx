@@ -1,5 +1,6 @@
-import { NavigationContainer, type Theme } from "@react-navigation/native";
+import { NavigationContainer, type DocumentTitleOptions, type Theme } from "@react-navigation/native";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
 import { Dimensions, useColorScheme } from "react-native";
@@ -40,6 +41,10 @@ function navigationTheme(scheme: Scheme): Theme {
   };
 }
 
+const browserTitle: DocumentTitleOptions = {
+  formatter: (options, route) => `${options?.title ?? route?.name} · ${Constants.expoConfig?.name}`,
+};
+
 /** The one provider stack. */
 export function AppFrame({ children, onReady }: { children: ReactNode; onReady(): void }) {
   const choice = useSettings((settings) => settings.theme);
@@ -58,6 +63,7 @@ export function AppFrame({ children, onReady }: { children: ReactNode; onReady()
               <NavigationContainer
                 ref={navigationRef}
                 linking={appLinks}
+                documentTitle={browserTitle}
                 theme={navigationTheme(scheme)}
                 onReady={onReady}
               >

@@ -29,6 +29,7 @@ export function ToastOutlet() {
   const { text, tone = "accent", action } = notice;
   return (
     <View
+      role="complementary"
       style={[
         styles.strip,
         covered ? { top: top + TAB_BAR_HEIGHT } : { bottom: bottom + TAB_BAR_HEIGHT + 6 },

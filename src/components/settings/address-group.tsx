@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 import { Button } from "@/src/components/ui/button";
 import { Field } from "@/src/components/ui/field";
 import { Group } from "@/src/components/ui/group";
@@ -24,7 +24,24 @@ function savedAddresses() {
   return { blog: blogAddress, calendar: calendarAddress };
 }
 
-export function AddressGroup() {
+export interface AddressGroupProps {
+  /** The field that the user was sent here to fill in. */
+  wanted?: keyof AddressProblems;
+  onFocusGiven?(): void;
+}
+
+export function AddressGroup({ wanted, onFocusGiven }: AddressGroupProps) {
+  const wantedField = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!wanted) return;
+    // A phone attaches the tab's views a frame later.
+    const frame = requestAnimationFrame(() => {
+      wantedField.current?.focus();
+      onFocusGiven?.();
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [wanted, onFocusGiven]);
+
   const [typed, setTyped] = useState(savedAddresses);
   const [problems, setProblems] = useState<AddressProblems>();
   const [isSaving, setIsSaving] = useState(false);
@@ -45,6 +62,7 @@ export function AddressGroup() {
         {FIELDS.map(({ name, label, example, kind }) => (
           <Field
             key={name}
+            ref={name === wanted ? wantedField : undefined}
             label={label}
             placeholder={builtInAddresses[name] || example}
             hint={`${kind} Leave empty for ${builtInAddresses[name] ? "the app's own" : "sample content"}.`}

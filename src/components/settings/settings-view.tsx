@@ -1,17 +1,17 @@
 import { ScrollPage, TabPage } from "@/src/components/ui/page";
 import { AboutGroup } from "./about-group";
-import { AddressGroup } from "./address-group";
+import { AddressGroup, type AddressGroupProps } from "./address-group";
 import { AppearanceGroups } from "./appearance-groups";
 import { NotificationGroup } from "./notification-group";
 import { StorageGroup } from "./storage-group";
 
-export function SettingsView() {
+export function SettingsView(addressProps: AddressGroupProps) {
   return (
     <TabPage title="Settings">
       <ScrollPage>
         <AppearanceGroups />
         <NotificationGroup />
-        <AddressGroup />
+        <AddressGroup {...addressProps} />
         <StorageGroup />
         <AboutGroup />
       </ScrollPage>

@@ -1,9 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
-import { Button } from "@/src/components/ui/button";
-import { EmptyState, Loading } from "@/src/components/ui/empty-state";
+import { DeadEnd } from "@/src/components/ui/dead-end";
+import { Loading } from "@/src/components/ui/empty-state";
 import { Group } from "@/src/components/ui/group";
 import { ScrollPage } from "@/src/components/ui/page";
 import { Row } from "@/src/components/ui/row";
@@ -16,25 +15,18 @@ import { SouvenirButtons } from "./souvenir-buttons";
 import { SouvenirPills } from "./souvenir-pills";
 
 export function SouvenirDetail({ uid }: { uid: string | undefined }) {
-  const navigation = useNavigation();
   const { event, isLoading, problem } = useSouvenir(uid);
   const [isDenied, setDenied] = useState(false);
 
   if (isLoading) return <Loading label="Loading the souvenir" />;
   if (!event)
     return (
-      <ScrollPage>
-        <EmptyState
-          icon="ribbon-outline"
-          title="This souvenir is not listed"
-          hint={problem ?? "It has ended, or was taken off the calendar."}
-        >
-          <Button
-            label="See upcoming souvenirs"
-            onPress={() => navigation.navigate("Tabs", { screen: "Souvenirs" }, { pop: true })}
-          />
-        </EmptyState>
-      </ScrollPage>
+      <DeadEnd
+        tab="Souvenirs"
+        icon="ribbon-outline"
+        title="This souvenir is not listed"
+        hint={problem ?? "It has ended, or was taken off the calendar."}
+      />
     );
 
   return (

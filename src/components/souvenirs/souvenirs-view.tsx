@@ -56,10 +56,10 @@ export function SouvenirsView() {
   );
 
   const toTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
-  const openSettings = () => navigation.navigate("Settings");
+  const openSettings = () => navigation.navigate("Settings", { address: "calendar" });
 
   const banner = isSample ? (
-    <SampleBanner style={styles.banner} />
+    <SampleBanner address="calendar" style={styles.banner} />
   ) : shown && (isOffline || problem) ? (
     <Banner
       tone="warning"

@@ -29,7 +29,7 @@ export function FormulaNotes({ text, result, onUseCarried }: FormulaNotesProps) 
   return (
     <View style={styles.notes}>
       {error?.unfinished && (
-        <AppText role="status" variant="detail" tone="muted">
+        <AppText variant="detail" tone="muted">
           {error.message}
         </AppText>
       )}
@@ -54,9 +54,7 @@ function PlacedError({
     <View style={styles.error}>
       <Icon name="alert-circle-outline" tone="danger" />
       <View style={styles.words}>
-        <AppText role="status" aria-live="polite" variant="label">
-          {message}
-        </AppText>
+        <AppText variant="label">{message}</AppText>
         <AppText
           variant="detail"
           style={styles.excerpt}

@@ -1,27 +1,11 @@
-import { useEffect, useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
 import { CopyButton } from "@/src/components/ui/copy-button";
 import { Icon } from "@/src/components/ui/icon";
-import { announce } from "@/src/services/announce";
+import { useAnnounced } from "@/src/components/ui/use-announced";
 import { stylesFor } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
-
-const QUIET_MS = 1000;
-const LONGEST_ANNOUNCEMENT = 200;
-
-/** Says a result once it has stopped changing, and not the one that the screen opened with. */
-function useAnnounced(words: string | undefined) {
-  const said = useRef(words);
-  useEffect(() => {
-    if (words === said.current) return;
-    const timer = setTimeout(() => {
-      said.current = words;
-      if (words) announce(words.slice(0, LONGEST_ANNOUNCEMENT));
-    }, QUIET_MS);
-    return () => clearTimeout(timer);
-  }, [words]);
-}
 
 interface ResultAreaProps {
   /** The result in a few words, for screen readers. */

@@ -19,7 +19,7 @@ export function SendToDialog({ coordinate, onDismiss, onLeave }: SendToDialogPro
     <Dialog
       title="Send to"
       onDismiss={onDismiss}
-      actions={<Button label="Cancel" kind="outline" onPress={onDismiss} />}
+      actions={<Button label="Cancel" kind="plain" onPress={onDismiss} />}
     >
       <Group>
         {TOOLS.filter(({ id }) => toolRoute(id) !== here).flatMap(

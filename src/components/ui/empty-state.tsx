@@ -5,7 +5,7 @@ import { space } from "@/src/theme/tokens";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   hint?: string;

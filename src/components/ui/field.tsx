@@ -4,6 +4,7 @@ import { stylesFor, useColors } from "@/src/theme/look";
 import { corner, font, space, TARGET } from "@/src/theme/tokens";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
+import { useAnnounced } from "./use-announced";
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -35,6 +36,7 @@ export function Field({
   const colors = useColors();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
+  useAnnounced(error);
   const note = error ?? hint;
   const described =
     Platform.OS === "web"
@@ -69,7 +71,7 @@ export function Field({
         {trailing}
       </View>
       {!!note && (
-        <View collapsable={false} style={styles.note} aria-live={error ? "polite" : undefined}>
+        <View style={styles.note}>
           {!!error && <Icon name="alert-circle" size={16} tone="danger" />}
           <AppText id={noteId} variant="small" tone={error ? "danger" : "muted"} style={styles.noteText}>
             {note}

@@ -36,7 +36,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const layers = [...useLayers((state) => state.layers)];
   return (
     <>
-      <View style={styles.app} collapsable={false} {...coveredProps(layers.length > 0)}>
+      <View role="main" style={styles.app} collapsable={false} {...coveredProps(layers.length > 0)}>
         {children}
       </View>
       {layers.map(([id, layer], index) => (

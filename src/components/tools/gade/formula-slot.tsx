@@ -34,10 +34,19 @@ export function FormulaSlot({ piece, digit, onPress, ...flags }: FormulaSlotProp
   const width = Math.max(TARGET, piece.width);
   return (
     <Tappable
-      aria-label={`Slot ${piece.letter} ${digit === undefined ? "has no digit" : `is ${digit}`}${flagsInWords(flags)}`}
+      aria-label={`Slot ${piece.letter}${digit === undefined ? " has no digit" : `=${digit}`}${flagsInWords(flags)}`}
       onPress={onPress}
       style={[placedAt({ ...piece, x: piece.x - (width - piece.width) / 2, width }), styles.target]}
     >
+      <DrawnText
+        aria-hidden
+        size={13}
+        leading={SLOT.label}
+        weight="700"
+        tone={blamed ? "danger" : lit ? "accent" : "muted"}
+      >
+        {piece.letter}
+      </DrawnText>
       <View
         aria-hidden
         style={[
@@ -57,21 +66,18 @@ export function FormulaSlot({ piece, digit, onPress, ...flags }: FormulaSlotProp
         </DrawnText>
         <Badge {...flags} />
       </View>
-      <DrawnText
-        aria-hidden
-        size={13}
-        leading={SLOT.label}
-        weight="700"
-        tone={blamed ? "danger" : lit ? "accent" : "muted"}
-      >
-        {piece.letter}
-      </DrawnText>
     </Tappable>
   );
 }
 
 const useStyles = stylesFor((colors) => ({
-  target: { alignItems: "center", borderRadius: corner.sm },
+  // The letter comes first, as in the name that voice control listens for.
+  target: {
+    flexDirection: "column-reverse",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    borderRadius: corner.sm,
+  },
   blank: {
     borderTopLeftRadius: corner.sm,
     borderTopRightRadius: corner.sm,

@@ -36,7 +36,13 @@ export function MultiCacheView() {
         onChange={(letter, text) => edit({ variables: { ...variables, [letter]: text } })}
       />
       <ResultArea
-        spoken={result.ok ? formatDmm(result.coordinate) : undefined}
+        spoken={
+          result.ok
+            ? formatDmm(result.coordinate)
+            : result.error.code === "empty"
+              ? undefined
+              : result.error.message
+        }
         hint="Enter a formula. Each letter in it gets a field."
       >
         {(result.ok || result.error.code !== "empty") && (

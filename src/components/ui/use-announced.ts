@@ -1,0 +1,18 @@
+import { useEffect, useRef } from "react";
+import { announce } from "@/src/services/announce";
+
+const QUIET_MS = 1000;
+const LONGEST_ANNOUNCEMENT = 200;
+
+/** Has a screen reader say the words once they have stopped changing, but not those that the view opened with. */
+export function useAnnounced(words: string | undefined): void {
+  const said = useRef(words);
+  useEffect(() => {
+    if (words === said.current) return;
+    const timer = setTimeout(() => {
+      said.current = words;
+      if (words) announce(words.slice(0, LONGEST_ANNOUNCEMENT));
+    }, QUIET_MS);
+    return () => clearTimeout(timer);
+  }, [words]);
+}
