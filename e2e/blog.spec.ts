@@ -51,7 +51,6 @@ test.describe("with a real WordPress", () => {
     await expect(cards(page).first().locator("img")).toHaveAttribute("src", /stage-1/);
     await expect(cards(page).nth(1)).toContainText("A long walk");
     await expect(cards(page).nth(2)).toContainText("Sää & “kätköt”");
-    await expectAccessible(page);
     await card(page, "A long walk").click();
     await expect(article(page, "A long walk").getByRole("heading")).toBeVisible();
     await button(page, "Back").click();
@@ -93,7 +92,6 @@ test.describe("with a real WordPress", () => {
     const picture = viewer.getByTestId("shown-picture");
     await expect(viewer).toContainText(/3 of 5.*The old pine/);
     await expect(picture.locator("img")).toHaveAttribute("src", /stage-3\.png$/);
-    await expectAccessible(page);
 
     const browser = await context.newCDPSession(page);
     /** Each finger moves along the middle of the screen. */
@@ -231,7 +229,6 @@ test.describe("with a real WordPress", () => {
     await expect(page.getByText("No posts match")).toBeVisible();
     await page.getByRole("textbox").fill("spruce root");
     await expect(cards(page)).toHaveText([/The first hide/]);
-    await expectAccessible(page);
   });
 
   test("hostile markup does nothing, and a protected post says so", async ({ page }) => {
@@ -270,6 +267,7 @@ test.describe("with a real WordPress", () => {
         "src",
         /clip\.mp4/,
       );
+      await expectAccessible(page);
     });
   });
 

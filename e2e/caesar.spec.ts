@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { tabTo } from "./support/keyboard";
 import { doubleTextSize } from "./support/large-text";
 import { transformsAfter } from "./support/motion";
 import { expect, expectAccessible, test } from "./support/test";
@@ -80,10 +81,7 @@ test("the keyboard alone does it all, and a coordinate in the result opens the p
   await page.keyboard.insertText("A 61° 29.850 R 023° 45.600 xvi");
   await page.keyboard.press("ArrowLeft");
   await expect(wheelOf(page)).toHaveAttribute("aria-valuetext", /V becomes J/);
-  await expect(async () => {
-    await page.keyboard.press("Tab");
-    await expect(wheelOf(page)).toBeFocused({ timeout: 50 });
-  }).toPass({ intervals: [0] });
+  await tabTo(wheelOf(page));
   await expect(button(page, "Open in Maps")).toBeHidden();
   await page.keyboard.press("ArrowRight");
   await expect(page.getByText("61.497500, 23.760000")).toBeVisible();

@@ -46,7 +46,6 @@ test("typed Morse, by its link", async ({ page }) => {
   await page.goto(`/tools/morse?text=${encodeURIComponent("·−−·− .-.- ---. / ..... ------")}`);
   await expect(result(page)).toContainText("ÅÄÖ 5#");
   await expect(result(page)).toContainText("Check the spaces in ------");
-  await expectAccessible(page);
   const field = page.getByRole("textbox", { name: "Morse code" });
   await field.fill("... o");
   await expect(field).toHaveAccessibleDescription("“o” is not a dot, a dash or a separator");

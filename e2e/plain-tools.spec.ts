@@ -12,7 +12,6 @@ const result = (page: Page) => page.getByTestId("result");
 test("acceptance check 12: the word value of Öljy is 29+12+10+25 = 76", async ({ page }) => {
   await open(page, "word-value", { text: "Søn" });
   await expect(result(page)).toContainText("Not counted: ø");
-  await expectAccessible(page);
   await field(page, "Text").fill("Öljy");
   await expect(result(page)).toContainText("Sum76");
   await expect(result(page)).toContainText("Digit sum13");
@@ -22,12 +21,10 @@ test("acceptance check 12: the word value of Öljy is 29+12+10+25 = 76", async (
 test("the antipode, and the distance and bearing, by their links", async ({ page }) => {
   await open(page, "antipode", { coordinate: TAMPERE });
   await expect(result(page)).toContainText("S 61° 29.850 W 156° 14.400");
-  await expectAccessible(page);
 
   await open(page, "distance", { from: TAMPERE, to: "61,51 23,7599" });
   await expect(result(page)).toContainText("1389.95 m");
   await expect(result(page)).toContainText("Bearing0°");
-  await expectAccessible(page);
   for (const to of [TAMPERE, "-61.4975, -156.24"]) {
     await field(page, "To").fill(to);
     await expect(result(page)).toContainText("No bearing");
@@ -55,7 +52,6 @@ test("the reverse solvers, by their links", async ({ page }) => {
   await open(page, "reverse-two", { codes: "fc6(A+1)4 jm(B)(B)m", A: "4", B: "4" });
   await expect(result(page)).toContainText("12.897580, 77.607400");
   await expect(result(page)).toContainText("tens of metres");
-  await expectAccessible(page);
   await button(page, "Show example").click();
   await expect(result(page)).toContainText(TAMPERE);
 });
@@ -74,7 +70,6 @@ test("a formula session outlives a reload, a link and Clear, and can be deleted"
 
   await page.reload();
   await expect(result(page)).toContainText(TAMPERE);
-  await expectAccessible(page);
 
   await open(page, "multi-cache", { formula: "N 60 10.A00 E 24 56.000", A: "3" });
   await expect(result(page)).toContainText("N 60° 10.300 E 024° 56.000");

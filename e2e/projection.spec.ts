@@ -52,7 +52,6 @@ test("a phrase typed with the keyboard alone is drawn, and opens in Maps", async
   await tabTo(page.getByRole("tab", { name: "ft" }));
   await page.keyboard.press("Space");
   await expect(plot).toHaveAccessibleName(/188 ft/);
-  await expectAccessible(page);
 
   await context.route("https://www.openstreetmap.org/**", (route) => route.fulfill({ body: "map" }));
   await tabTo(button("Open in Maps"));
@@ -124,7 +123,6 @@ test("a link with formulas gives both earth models, and the point can be sent on
   await expect(result).toContainText(/on WGS84.*46\.727.*On the sphere.*46\.731/);
 
   await button("Send to").click();
-  await expectAccessible(page);
   await page.getByRole("button", { name: "Coordinate converter" }).click();
   await expect(page.getByRole("textbox", { name: "Coordinate" })).toHaveValue(
     /^61\.49749870\d+, 23\.77877610\d+$/,

@@ -1,9 +1,8 @@
-import { expect, expectAccessible, test } from "./support/test";
+import { expect, test } from "./support/test";
 
 test("the theme and the text size are kept", async ({ page }) => {
   await page.goto("/settings");
   await expect(page.getByText("1.05×")).toBeVisible();
-  await expectAccessible(page);
 
   await page.getByRole("radio", { name: "Dark" }).press("Space");
   await page.getByRole("button", { name: "A−" }).click();

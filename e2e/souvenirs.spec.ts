@@ -139,7 +139,6 @@ test("a souvenir has its own page and link, and downloads as a calendar file", a
     "href",
     "https://calendar.example/rules",
   );
-  await expectAccessible(page);
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),

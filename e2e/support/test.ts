@@ -23,6 +23,9 @@ export const test = base.extend<{ expectedHosts: RegExp | null; watchdog: void }
   ],
 });
 
+// Beside the default set, which has WCAG 2.1 AA and the best practices.
+const EXTRA_RULES = { "label-content-name-mismatch": { enabled: true }, "target-size": { enabled: true } };
+
 /** Runs axe on what is on screen, in the light and then the dark theme. */
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ["dark", "light"] as const) {
@@ -37,7 +40,7 @@ export async function expectAccessible(page: Page) {
       ),
     );
     const { violations } = await new AxeBuilder({ page })
-      .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"])
+      .options({ rules: EXTRA_RULES, resultTypes: ["violations"] })
       .analyze();
     expect(
       violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes.map((node) => node.html).join("\n")}`),
