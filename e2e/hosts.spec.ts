@@ -1,5 +1,5 @@
 import { TOOLS } from "@/src/navigation/tool-list";
-import { press, startSample } from "./support/play";
+import { button, press, startSample } from "./support/play";
 import { expect, test } from "./support/test";
 
 test.use({ expectedHosts: /^(blog|calendar)\.example\.org$/ });
@@ -19,7 +19,9 @@ test("the app calls no host but the blog and the calendar, and none until they a
   await startSample(page);
   await press(page, "Tools");
   for (const { title } of TOOLS) await press(page, new RegExp(`^${title}`), "Back");
-  await press(page, "Back", "Back", "Save", "Back");
+  await press(page, "Back", "Back", "Save");
+  await expect(button(page, "Resume")).toBeVisible();
+  await press(page, "Back");
   await tab("Blog");
   await page.getByText("Welcome to the toolkit").click();
   await expect(page.frameLocator("iframe").getByRole("heading").first()).toBeVisible();

@@ -42,7 +42,7 @@ test("the tools' inputs and sessions of release 1.0 open", async ({ page }) => {
     ["Coordinate converter", "61.497500, 23.760000"],
     ["Distance and bearing", "11.1"],
     ["Antipode", "S 61° 29.850"],
-    ["Reverse cartridge, three codes", "46.211010"],
+    ["Reverse solver, 3 codes", "46.211010"],
     ["Word value", "76"],
     ["Morse", "SOS"],
     ["Multi-cache solver", "N 61° 29.850 E 023° 45.600"],
