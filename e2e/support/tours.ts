@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { TOOLS } from "@/src/navigation/tool-list";
-import { addSample, allowLocation, button, press, SAMPLE_PLACES, standAt } from "./play";
+import { addSample, addScript, allowLocation, button, press, SAMPLE_PLACES, standAt } from "./play";
 import { expect } from "./test";
 
 type Step = (page: Page) => Promise<unknown>;
@@ -17,6 +17,8 @@ const screen = (name: string, reach: Step, proof: string | RegExp): Stop => ({
 });
 const link = (path: string, proof: string | RegExp) => screen(path, (page) => page.goto(path), proof);
 const dialog = (name: string, opener: string | RegExp): Stop => ({ name, opener });
+
+const LONG_NAME = "Lentokonesuihkuturbiinimoottorimekaanikon kätkö Näsijärven rannalla";
 
 const tab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
 const article = (page: Page) => page.frameLocator("iframe:visible");
@@ -74,6 +76,11 @@ export const TOURS: Record<string, Stop[]> = {
     screen("cartridge", addSample, "The Sauna Elf"),
     dialog("delete cartridge", "Delete cartridge"),
     screen("library", (page) => press(page, "Back"), "New"),
+    screen(
+      "a cartridge with long names",
+      (page) => addScript(page, "", { name: LONG_NAME, author: LONG_NAME }),
+      "Start",
+    ),
   ],
   play: [
     screen(

@@ -32,7 +32,7 @@ export function PostView({
         <EmptyState
           icon="lock-closed-outline"
           title={post.title}
-          hint="This post is protected by a password, which you can enter on the blog's site."
+          hint="This post is protected by a password, which you can enter on the blog’s site."
         >
           <Button label="Open in browser" onPress={() => openInBrowser(post.link)} />
         </EmptyState>

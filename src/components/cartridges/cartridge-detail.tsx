@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: space.sm,
   },
-  author: { flexShrink: 1 },
+  author: { maxWidth: "100%" },
 });

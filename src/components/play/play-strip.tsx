@@ -4,6 +4,7 @@ import { AppText } from "@/src/components/ui/app-text";
 import { Banner } from "@/src/components/ui/banner";
 import { Button } from "@/src/components/ui/button";
 import { useIsCovered } from "@/src/components/ui/overlay";
+import { useAnnounced } from "@/src/components/ui/use-announced";
 import { saveGame } from "@/src/features/play/play.leaving";
 import type { PlaySession } from "@/src/features/play/play.session";
 import { setPromptAside, usePlay } from "@/src/features/play/play.store";
@@ -19,6 +20,7 @@ export function PlayStrip({ session, bottom }: { session: PlaySession; bottom: n
   const saveFailure = usePlay((state) => state.saveFailure);
   const status = usePlay((state) => state.view?.statusText);
   const waiting = usePlay((state) => (state.promptAside ? state.view?.prompt?.kind : undefined));
+  useAnnounced(status);
   return (
     <View style={[styles.strip, bottom === undefined && styles.onTop]}>
       {saveFailure && (
@@ -57,7 +59,7 @@ function StatusLine({ text }: { text: string }) {
   }, [covered]);
   if (!shown) return null;
   return (
-    <View role="status" style={styles.status}>
+    <View style={styles.status}>
       <AppText variant="label" tone="onNight" numberOfLines={4}>
         {text}
       </AppText>

@@ -81,7 +81,7 @@ function Reason({ session, denied }: Omit<WaitingPanelProps, "onCover">) {
   if (accuracyM === undefined)
     return <Loading label="The game begins as soon as your position is known. Open sky helps." />;
   const advice =
-    accuracyM >= APPROXIMATE_M ? " If it does not, allow precise location in your device's settings." : "";
+    accuracyM >= APPROXIMATE_M ? " If it does not, allow precise location in your device’s settings." : "";
   return (
     <EmptyState
       icon="radio-outline"

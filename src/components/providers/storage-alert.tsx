@@ -24,7 +24,7 @@ function wordsFor({ kind, subject }: StorageProblem) {
     case "unwritten":
       return {
         title: `Your ${subject} could not be saved`,
-        detail: "The device's storage may be full. Free some space; the next change saves everything.",
+        detail: "The device’s storage may be full. Free some space; the next change saves everything.",
       };
   }
 }

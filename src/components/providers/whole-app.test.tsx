@@ -1,6 +1,6 @@
 /** The whole app as a phone loads it. Only what has a native half is replaced, so web-only code fails here. */
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from "react-native";
 import { AppRoot } from "@/app/root";
 import { navigationRef } from "@/src/navigation/routes";
 import { TOOLS } from "@/src/navigation/tool-list";
@@ -119,6 +119,19 @@ test("every tab opens", async () => {
     await go("Tabs", { screen: tab });
     expect(screen.getAllByRole("heading", { name: tab })[0]).toBeOnTheScreen();
   }
+});
+
+test("screens come and go without animation under reduced motion", async () => {
+  const animations = () =>
+    hosts(({ stackAnimation }) => stackAnimation).map(({ props }) => props.stackAnimation);
+  await go("Post", { id: 1 });
+  expect(animations()).toEqual(["default", "fade_from_bottom"]);
+  const [, report] = AccessibilityInfo.addEventListener.mock.calls.find(
+    ([name]) => name === "reduceMotionChanged",
+  );
+  act(() => report(true));
+  expect(animations()).toEqual(["none", "none"]);
+  act(() => report(false));
 });
 
 test("a post opens in a web view", async () => {

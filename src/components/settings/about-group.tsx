@@ -15,7 +15,7 @@ export function AboutGroup() {
       <Row
         icon="heart-outline"
         title="Credits"
-        detail="The Caesar tool's best guess was built from the text of Unicode CLDR (© Unicode, Inc., Unicode License v3) and of the Universal Declaration of Human Rights (United Nations). The names of Windows time zones are CLDR data too."
+        detail="The Caesar tool’s best guess was built from the text of Unicode CLDR (© Unicode, Inc., Unicode License v3) and of the Universal Declaration of Human Rights (United Nations). The names of Windows time zones are CLDR data too."
       />
     </Group>
   );

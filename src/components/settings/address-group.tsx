@@ -65,7 +65,7 @@ export function AddressGroup({ wanted, onFocusGiven }: AddressGroupProps) {
             ref={name === wanted ? wantedField : undefined}
             label={label}
             placeholder={builtInAddresses[name] || example}
-            hint={`${kind} Leave empty for ${builtInAddresses[name] ? "the app's own" : "sample content"}.`}
+            hint={`${kind} Leave empty for ${builtInAddresses[name] ? "the app’s own" : "sample content"}.`}
             error={problems?.[name]}
             inputMode="url"
             enterKeyHint="done"

@@ -11,7 +11,7 @@ export function CalendarDenied({ onClose }: { onClose(): void }) {
     >
       <PermissionNotice
         icon="calendar-outline"
-        title="Calendar access is off"
+        title="Calendar access is not allowed"
         reason="Allow full access to your calendar in the system settings, then try again."
         permission="Calendar"
       />

@@ -37,7 +37,7 @@ test("a denied permission leads to the system settings", async () => {
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   showSample();
   fireEvent.press(await screen.findByRole("button", { name: "Add to calendar" }, { timeout: 10_000 }));
-  expect(await screen.findByText("Calendar access is off")).toBeOnTheScreen();
+  expect(await screen.findByText("Calendar access is not allowed")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("button", { name: "Open Settings" }));
   expect(openSettings).toHaveBeenCalled();
 });

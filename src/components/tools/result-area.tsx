@@ -5,6 +5,7 @@ import { CopyButton } from "@/src/components/ui/copy-button";
 import { Icon } from "@/src/components/ui/icon";
 import { useAnnounced } from "@/src/components/ui/use-announced";
 import { stylesFor } from "@/src/theme/look";
+import { wash } from "@/src/theme/palette";
 import { corner, space } from "@/src/theme/tokens";
 
 interface ResultAreaProps {
@@ -25,9 +26,13 @@ export function ResultArea({ spoken, hint, error, children }: ResultAreaProps) {
   return (
     <View testID="result" style={styles.area}>
       {!!note && (
-        <View style={[styles.note, !!error && styles.error]}>
-          {!!error && <Icon name="alert-circle" tone="danger" />}
-          <AppText variant="detail" tone={error ? "danger" : "muted"} style={styles.noteText}>
+        <View style={[styles.note, error ? styles.error : styles.hint]}>
+          {!!error && <Icon name="alert-circle-outline" tone="danger" />}
+          <AppText
+            variant={error ? "label" : "detail"}
+            tone={error ? "text" : "muted"}
+            style={styles.noteText}
+          >
             {note}
           </AppText>
         </View>
@@ -68,17 +73,9 @@ export function ResultRow({ label, value, main, copy = value, subject = label }:
 
 const useStyles = stylesFor((colors) => ({
   area: { gap: space.md },
-  note: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    padding: space.lg,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.outline,
-    borderRadius: corner.md,
-  },
-  error: { borderStyle: "solid", borderColor: colors.danger },
+  note: { flexDirection: "row", alignItems: "center", gap: space.md, borderRadius: corner.md },
+  hint: { padding: space.lg, borderWidth: 1, borderStyle: "dashed", borderColor: colors.outline },
+  error: { padding: space.md, backgroundColor: wash(colors.danger) },
   noteText: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", paddingLeft: space.md, paddingVertical: space.xs },
   words: { flex: 1, paddingVertical: 2 },

@@ -1,4 +1,6 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useEffect } from "react";
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { announce } from "@/src/services/announce";
 import { useColors } from "@/src/theme/look";
 import { wash } from "@/src/theme/palette";
 import { corner, space } from "@/src/theme/tokens";
@@ -25,6 +27,11 @@ const ICONS = {
 } as const;
 
 export function Banner({ title, detail, tone = "accent", icon = ICONS[tone], action, style }: BannerProps) {
+  // A phone's screen reader does not speak up for a role, and a failure must not go unnoticed.
+  const isUrgent = tone === "danger" && Platform.OS !== "web";
+  useEffect(() => {
+    if (isUrgent) announce(title);
+  }, [isUrgent, title]);
   return (
     <View role="status" style={[styles.banner, { backgroundColor: wash(useColors()[tone]) }, style]}>
       <View style={styles.message}>

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { systemTextScale } from "@/src/theme/tokens";
+import { space, systemTextScale } from "@/src/theme/tokens";
 import { AppText } from "./app-text";
 
 /** Two lines must still fit the bar. */
@@ -17,5 +17,5 @@ export function HeaderTitle({ children }: { children: string }) {
 const scale = Math.min(systemTextScale(), LARGEST_SCALE);
 
 const styles = StyleSheet.create({
-  title: { fontSize: 17 * scale, lineHeight: 22 * scale, textAlign: "center" },
+  title: { fontSize: 17 * scale, lineHeight: 22 * scale, textAlign: "center", marginHorizontal: space.md },
 });

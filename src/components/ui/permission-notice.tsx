@@ -25,7 +25,7 @@ export function PermissionNotice({ icon, title, reason, permission }: Permission
       {stepsShown && (
         <Banner
           title="In your browser"
-          detail={`Press the icon left of the address, open the site's settings and allow ${permission}.`}
+          detail={`Press the icon left of the address, open the site’s settings and allow ${permission}.`}
         />
       )}
     </EmptyState>

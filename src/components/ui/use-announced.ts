@@ -1,7 +1,8 @@
 import { useEffect, useRef } from "react";
 import { announce } from "@/src/services/announce";
 
-const QUIET_MS = 1000;
+// Over a second, so that a ticking clock is never read out.
+const QUIET_MS = 1200;
 const LONGEST_ANNOUNCEMENT = 200;
 
 /** Has a screen reader say the words once they have stopped changing, but not those that the view opened with. */

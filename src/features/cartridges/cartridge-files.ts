@@ -22,7 +22,7 @@ export const fileCache = new QueryClient({
 
 async function openGwc(cartridge: Cartridge | undefined) {
   const source = cartridge && (await files.open(gwcName(cartridge)));
-  if (!source) throw new Error("The cartridge's file is missing. Import it again.");
+  if (!source) throw new Error("The cartridge’s file is missing. Import it again.");
   return { ...(await readCartridge(source)), size: source.size };
 }
 

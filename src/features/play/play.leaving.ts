@@ -9,7 +9,7 @@ import { usePlay } from "./play.store";
 
 const SAVE_FAILURES = {
   storage:
-    "The device's storage may be full. Your previous save is untouched. Free some space and save again.",
+    "The device’s storage may be full. Your previous save is untouched. Free some space and save again.",
   cartridge:
     "The cartridge is in the middle of something that cannot be saved. Your previous save is untouched. Play on and save again.",
 };

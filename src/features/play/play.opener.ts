@@ -91,7 +91,7 @@ export async function explainFailure(error: unknown, save: SaveFile | undefined)
     return {
       title: "The game could not be opened",
       detail:
-        "Your saves could not be read or kept, and the device's storage may be full. Free some space and try again.",
+        "Your saves could not be read or kept, and the device’s storage may be full. Free some space and try again.",
     };
   if (error.kind === "damaged") await setSaveAside(save).catch(() => undefined);
   const older = (await listSaves(save.cartridgeId).catch(() => [])).filter(

@@ -13,7 +13,7 @@ function explained(error: unknown, address: string) {
   if (error.failure === "wrong-content" || error.status === 404)
     return "This site answered, but not as a WordPress blog. Check the address.";
   if (error.status === 401 || error.status === 403)
-    return `${error.message} The blog's posts are not public.`;
+    return `${error.message} The blog’s posts are not public.`;
   if (error.failure !== "unreachable") return `${error.message} Try again later.`;
   return `${error.message} Check the spelling and your connection${address.startsWith("http:") ? ", or try https://" : "."}`;
 }

@@ -74,11 +74,11 @@ async function checkSignature(source: ByteSource) {
   if (signature === "\x02\x0aCART\0" || signature === "\x02\x0bCART\0") return;
   if (signature.startsWith("PK\x03\x04")) {
     throw notACartridge(
-      "This is a zip archive, such as a .gwz, which holds an author's source files. Download the cartridge as a .gwc.",
+      "This is a zip archive, such as a .gwz, which holds an author’s source files. Download the cartridge as a .gwc.",
     );
   }
   if (signature.endsWith("SYNC\0")) {
-    throw notACartridge("This is a .gws, a saved game from another player app. Import the cartridge's .gwc.");
+    throw notACartridge("This is a .gws, a saved game from another player app. Import the cartridge’s .gwc.");
   }
   throw notACartridge();
 }

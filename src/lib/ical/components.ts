@@ -91,7 +91,7 @@ export function componentSorter() {
     for (const line of lines) {
       const nameEnd = line.search(/[:;]/);
       if (nameEnd < 1) continue;
-      const name = line.slice(0, nameEnd).toUpperCase();
+      const name = line.slice(0, nameEnd).trim().toUpperCase();
       if (name === "BEGIN") begin(keywordOf(line));
       else if (name === "END") end(keywordOf(line));
       else if (current) addTo(current, name, line.trimEnd());

@@ -27,6 +27,11 @@ describe("a file", () => {
 
   test("with no events is an empty list", async () => expect(await list()).toEqual([]));
 
+  test.each(["  ", "\n\t\n", "\ufeff\ufeff\ufeff"])(
+    "is read after the %j that a PHP plugin leaks",
+    async (leak) => expect(await read(leak + feedOf(weekend))).toMatchObject([{ title: "Weekend" }]),
+  );
+
   test("is read through a BOM, lower case, bare line feeds and a fold inside a letter", async () => {
     const text =
       "\xef\xbb\xbfbegin:vcalendar\nbegin:vevent\nsummary:K\xc3\n \xa4tk\xc3\xb6\\, 1\ndtstart:20260328\nend:vevent\nend:vcalendar";

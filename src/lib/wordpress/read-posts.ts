@@ -36,7 +36,8 @@ type WirePost = v.InferOutput<typeof wirePost>;
 
 /** The posts of a reply, or undefined if it is no list of posts. One odd post does not spoil the rest. */
 export function readReply(json: string): WirePost[] | undefined {
-  const list = v.safeParse(v.pipe(v.string(), v.parseJson(), v.array(v.unknown())), json);
+  // Each plugin file that was saved with a BOM puts one before the reply.
+  const list = v.safeParse(v.pipe(v.string(), v.trim(), v.parseJson(), v.array(v.unknown())), json);
   if (!list.success) return undefined;
   const posts = list.output.flatMap((item) => {
     const post = v.safeParse(wirePost, item);

@@ -36,6 +36,9 @@ describe("replies", () => {
     expect(readReply(reply)).toBeUndefined(),
   );
 
+  test("are read after the BOMs that plugins leak", () =>
+    expect(readReply(`\ufeff\r\n\ufeff${JSON.stringify([wire])}`)).toHaveLength(1));
+
   test("an excerpt loses shortcodes, but not formulas", () => {
     const excerpt = { rendered: '[map id="3"]N 61 29.[A+B][C=1][/map] [&hellip;]' };
     expect(read({ excerpt }).excerpt).toBe("N 61 29.[A+B][C=1]…");

@@ -21,7 +21,7 @@ export function MultiCacheView() {
     <ToolPage
       ref={page}
       tool={tool}
-      example="Paste the listing's formula, and fill in each letter as you find it. Letters and brackets side by side join as digits, and cs(A) is a digit sum. With A = 3 and B = 5, 29.(A+B)B0 is 29.850."
+      example="Paste the listing’s formula, and fill in each letter as you find it. Letters and brackets side by side join as digits, and cs(A) is a digit sum. With A = 3 and B = 5, 29.(A+B)B0 is 29.850."
     >
       <Field
         label="Formula"

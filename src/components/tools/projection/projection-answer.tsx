@@ -20,7 +20,7 @@ interface ProjectionAnswerProps {
 function nextStep({ legs, active, start: origin }: Projection) {
   const unfinished = legs.findIndex((leg) => !leg.course);
   const leg = legs[unfinished];
-  if (!leg || unfinished > active) return "Add the start to get the target's coordinates.";
+  if (!leg || unfinished > active) return "Add the start to get the target’s coordinates.";
   if (unfinished < active) return `Finish leg ${unfinished + 1} first.`;
   const start = origin ? "" : " The target also needs a start.";
   if (leg.text.bearing === "" && leg.text.distance === "")

@@ -35,7 +35,7 @@ export function ThreeCodesView() {
   return (
     <ToolPage
       tool={tool}
-      example="Waldmeister's reverse cartridge hides a point in three six-digit codes, with two check digits. 706101 647710 201963 is N 61° 29.857 E 023° 45.600. Where a listing has letters for digits, type them as they stand."
+      example="Waldmeister’s reverse cartridge hides a point in three six-digit codes, with two check digits. 706101 647710 201963 is N 61° 29.857 E 023° 45.600. Where a listing has letters for digits, type them as they stand."
     >
       <CodeFields
         tool={tool}
@@ -62,7 +62,7 @@ export function ThreeCodesView() {
               <AppText variant="detail" tone="muted">
                 {offers.length > 0
                   ? "The codes do pass when they are read another way."
-                  : "At least one digit is wrong. Check each code and each letter's value."}
+                  : "At least one digit is wrong. Check each code and each letter’s value."}
               </AppText>
             )}
             {offers.map((offer) => (
