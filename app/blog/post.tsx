@@ -1,5 +1,5 @@
 import { useLayoutEffect } from "react";
-import { PostActions } from "@/src/components/blog/post-actions";
+import { ReadingButtons } from "@/src/components/blog/reading-buttons";
 import { PostView } from "@/src/components/blog/post-view";
 import { useWholePost } from "@/src/features/blog/blog.hooks";
 import type { RouteProps } from "@/src/navigation/routes";
@@ -13,7 +13,7 @@ export default function PostRoute({ navigation, route: { params = {} } }: RouteP
       title: post.title,
       // An article starts with its own title.
       ...(!post.isProtected && { headerTitle: () => null }),
-      headerRight: () => <PostActions post={post} />,
+      headerRight: () => <ReadingButtons post={post} />,
     });
   }, [navigation, post]);
   return <PostView query={query} anchor={params.anchor} />;

@@ -5,7 +5,7 @@ import { OverlayHost } from "@/src/components/ui/overlay";
 import { stepTextScale, useSettings } from "@/src/features/settings/settings.store";
 import { loadRecords } from "@/src/services/storage/records";
 import { ArticleView } from "./article-view";
-import { PostActions } from "./post-actions";
+import { ReadingButtons } from "./reading-buttons";
 
 const mockInject = jest.fn();
 jest.mock("react-native-webview", () => {
@@ -44,7 +44,7 @@ beforeEach(async () => {
   useSettings.setState({ blogAddress: "https://blog.example", textScale: 1.05 });
   render(
     <OverlayHost>
-      <PostActions post={post} />
+      <ReadingButtons post={post} />
       <ArticleView post={post} />
     </OverlayHost>,
   );

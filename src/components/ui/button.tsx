@@ -5,7 +5,7 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Tappable, type TappableProps } from "./tappable";
 
-interface ButtonProps extends Omit<TappableProps, "children"> {
+interface LabelledButtonProps extends Omit<TappableProps, "children"> {
   label: string;
   kind?: "filled" | "outline" | "plain" | "danger";
   icon?: IconName;
@@ -25,7 +25,7 @@ export function Button({
   disabled,
   style,
   ...props
-}: ButtonProps) {
+}: LabelledButtonProps) {
   const styles = useStyles();
   const colors = useColors();
   const tone = TONES[kind];

@@ -4,7 +4,7 @@ export type Zoom = { scale: number; x: number; y: number };
 type Stage = { width: number; height: number; aspect?: number };
 
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
-const MAX_SCALE = 5;
+const CLOSEST_ZOOM = 5;
 
 /** Moves the picture, but never so far that an edge comes loose from the stage's. */
 export function panned({ scale, x, y }: Zoom, dx: number, dy: number, stage: Stage): Zoom {
@@ -22,7 +22,7 @@ export function panned({ scale, x, y }: Zoom, dx: number, dy: number, stage: Sta
 /** Zooms within 1–5×, keeping still what lies under a point of the stage. */
 export function zoomedAt(zoom: Zoom, factor: number, pointX: number, pointY: number, stage: Stage): Zoom {
   "worklet";
-  const scale = Math.min(MAX_SCALE, Math.max(1, zoom.scale * factor));
+  const scale = Math.min(CLOSEST_ZOOM, Math.max(1, zoom.scale * factor));
   const growth = scale / zoom.scale - 1;
   const dx = (zoom.x - (pointX - stage.width / 2)) * growth;
   const dy = (zoom.y - (pointY - stage.height / 2)) * growth;

@@ -10,8 +10,9 @@ const replyReader = (): typeof import("@/src/lib/wordpress/read-posts") =>
 const fetchSample: Fetcher = async (url, init) => {
   // As from a server, the reply comes after the saved list has been drawn.
   await new Promise((resume) => setTimeout(resume));
-  const sample: typeof import("./sample/sample-blog") = require("./sample/sample-blog");
-  return sample.fetchSample(url, init);
+  const sample: typeof import("./sample/sample-blog").fetchSample =
+    require("./sample/sample-blog").fetchSample;
+  return sample(url, init);
 };
 /* eslint-enable @typescript-eslint/no-require-imports */
 

@@ -51,7 +51,7 @@ function calendarFields(date: Date, offsetMinutes: number) {
   };
 }
 
-function formatDate(layout: string, fields: ReturnType<typeof calendarFields>, offsetMinutes: number) {
+function strftime(layout: string, fields: ReturnType<typeof calendarFields>, offsetMinutes: number) {
   const { year, month, day, hour, min, sec, wday, yday } = fields;
   const pad = (value: number, width = 2, fill = "0") => String(Math.floor(value)).padStart(width, fill);
   const daysSinceMonday = (wday + 5) % 7;
@@ -114,7 +114,7 @@ export function openOsLibrary(runtime: Runtime) {
     const offsetMinutes = isUtc ? 0 : minutesEast(moment);
     const fields = calendarFields(moment, offsetMinutes);
     if (Number.isNaN(fields.yday)) return undefined;
-    if (layout !== "*t") return formatDate(layout, fields, offsetMinutes);
+    if (layout !== "*t") return strftime(layout, fields, offsetMinutes);
     const table = new Table();
     for (const [name, value] of Object.entries(fields)) table.set(name, value);
     table.set("isdst", !isUtc && isSummerTime(moment));

@@ -5,7 +5,7 @@ import { sharePost } from "@/src/features/blog/blog.actions";
 import type { PostSummary } from "@/src/lib/wordpress/post.types";
 
 /** The right side of a post's top bar. */
-export function PostActions({ post }: { post: PostSummary }) {
+export function ReadingButtons({ post }: { post: PostSummary }) {
   return (
     <View style={styles.actions}>
       <TextScaleButtons />
