@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { createElement, useRef } from "react";
+import { useRef } from "react";
 import { View } from "react-native";
 import { SampleBanner } from "@/src/components/settings/sample-banner";
 import { AppText } from "@/src/components/ui/app-text";
@@ -9,6 +9,7 @@ import { Button } from "@/src/components/ui/button";
 import { EmptyState, Loading } from "@/src/components/ui/empty-state";
 import { Icon } from "@/src/components/ui/icon";
 import { IconButton } from "@/src/components/ui/icon-button";
+import { onFirstUse } from "@/src/components/ui/on-first-use";
 import { ScrollPage, TabPage } from "@/src/components/ui/page";
 import { Tappable } from "@/src/components/ui/tappable";
 import { usePostList } from "@/src/features/blog/blog.hooks";
@@ -17,9 +18,8 @@ import { stylesFor } from "@/src/theme/look";
 import { corner, space } from "@/src/theme/tokens";
 
 /** The list and picture libraries wait until there are posts, so that the title shows sooner. */
-const PostList: typeof import("./post-list").PostList = (props) =>
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  createElement(require("./post-list").PostList, props);
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const PostList: typeof import("./post-list").PostList = onFirstUse(() => require("./post-list").PostList);
 
 export function BlogView() {
   const styles = useStyles();
