@@ -10,7 +10,10 @@ import type { SCREENS, ScreenName } from "./screens";
 
 const RETRY_MS = 5000;
 
-const useScript = create<{ screens?: typeof SCREENS; hasFailed?: boolean }>(() => ({}));
+const useScript = create<{ screens?: typeof SCREENS; hasFailed?: boolean }>(() => ({
+  // The development server would only begin to build the second script when it is asked for.
+  screens: __DEV__ ? require("./screens").SCREENS : undefined,
+}));
 let retry: ReturnType<typeof setTimeout> | undefined;
 
 /** Called once the first screen shows, so that all the others open without a connection. It runs none of them. */
