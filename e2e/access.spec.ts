@@ -25,6 +25,8 @@ async function walk(page: Page, stops: Stop[], check: () => Promise<void>) {
 for (const [name, stops] of Object.entries(TOURS)) {
   test(`${name}: axe passes in both themes, and every control is in reach`, async ({ page }) => {
     test.slow();
+    // Axe passes over words that are scrolled out of sight.
+    await page.setViewportSize({ width: 390, height: 2000 });
     await walk(page, stops, async () => {
       await expectAccessible(page);
       expect(await controlFaults(page)).toEqual([]);

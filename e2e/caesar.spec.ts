@@ -65,7 +65,7 @@ test("the ring and its pointer turn shift by shift, past zero, and the result fo
   const pointer = await holdWheel(page, 135, 25);
   await pointer.turnBy(-5);
   await page.mouse.up();
-  await expect(button(page, /^Shift 20 .*on the wheel/)).toBeVisible();
+  await expect(button(page, /^Shift 20—.*on the wheel/)).toBeVisible();
 
   await button(page, "Add Å Ä Ö").click();
   await expect(result).toHaveText("Uvw, bskbt 12");

@@ -23,10 +23,14 @@ export const test = base.extend<{ expectedHosts: RegExp | null; watchdog: void }
   ],
 });
 
-// Beside the default set, which has WCAG 2.1 AA and the best practices.
-const EXTRA_RULES = { "label-content-name-mismatch": { enabled: true }, "target-size": { enabled: true } };
+const RULES = {
+  // The default set has WCAG 2.1 AA and the best practices.
+  light: { rules: { "label-content-name-mismatch": { enabled: true }, "target-size": { enabled: true } } },
+  // No other rule depends on the theme.
+  dark: { runOnly: ["color-contrast", "link-in-text-block"] },
+};
 
-/** Runs axe on what is on screen, in the light and then the dark theme. */
+/** Runs axe on what is on screen, in both themes. */
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
@@ -40,7 +44,9 @@ export async function expectAccessible(page: Page) {
       ),
     );
     const { violations } = await new AxeBuilder({ page })
-      .options({ rules: EXTRA_RULES, resultTypes: ["violations"] })
+      // Quicker, but it may miss what is in a frame.
+      .setLegacyMode(page.frames().length === 1)
+      .options({ ...RULES[colorScheme], resultTypes: ["violations"] })
       .analyze();
     expect(
       violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes.map((node) => node.html).join("\n")}`),

@@ -69,7 +69,7 @@ const ShiftRow = memo(function ShiftRow({
   return (
     <View style={[styles.row, isCurrent && styles.current]}>
       <Tappable
-        aria-label={`Shift ${shift} ${preview}, ${notes}`}
+        aria-label={`Shift ${shift}—${preview}, ${notes}`}
         style={styles.choice}
         onPress={() => onChoose({ shift, decoding })}
       >
