@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useRef } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
@@ -8,6 +8,7 @@ import { boxAround, clamp, middleOf, ORIGIN, type Point, shifted } from "@/src/l
 import { type Frame, placeAt, placementOf, screenPointOf } from "@/src/lib/geo/map-sheet";
 import { useHeading } from "@/src/services/location/heading";
 import { stylesFor } from "@/src/theme/look";
+import { OWN_LAYER } from "@/src/theme/tokens";
 import { useDeskInput } from "./desk-input";
 import { GroundLayer, PinLayer, WalkLayer } from "./drawn-layers";
 import { styleOfBox } from "./map-look";
@@ -119,10 +120,8 @@ export function DrawnMap(props: BaseMapProps) {
   );
 }
 
-const ownLayer = Platform.select({ web: { willChange: "transform" } });
-
 const useStyles = stylesFor((colors) => ({
   ground: { flex: 1, overflow: "hidden", backgroundColor: colors.recessed, outlineOffset: -2 },
-  sheet: { ...ownLayer },
-  player: { ...styleOfBox(boxAround(ORIGIN, PLAYER_PX)), ...ownLayer, pointerEvents: "none" },
+  sheet: { ...OWN_LAYER },
+  player: { ...styleOfBox(boxAround(ORIGIN, PLAYER_PX)), ...OWN_LAYER, pointerEvents: "none" },
 }));

@@ -218,13 +218,14 @@ export function sceneOf(
     tip,
     ray: hasBearing ? linePath([CENTRE, rimPoint]) : "",
     arc: hasBearing ? arcPath(0, pose.bearing, arcRadius) : "",
-    wedge: hasBearing ? sectorPath(0, pose.bearing, 0, arcRadius) : "",
+    // Shading, the area under the finger and the way home wait for the drag to end, since each costs frames.
+    wedge: hasBearing && !isHeld ? sectorPath(0, pose.bearing, 0, arcRadius) : "",
     shaft: leg.course ? linePath([CENTRE, pointAt(pose.bearing, Math.max(0, reach - HEAD_LENGTH / 2))]) : "",
     head: leg.course ? arrowheadPath(tip, pose.bearing, Math.min(HEAD_LENGTH, reach)) : "",
     circle: leg.distance.status === "ok" && !hasBearing ? arcPath(0, 360, reach) : "",
-    searchArea: searchAreaPath(leg, pose, radius),
+    searchArea: isHeld ? "" : searchAreaPath(leg, pose, radius),
     otherLegs: otherLines.map(linePath).join(""),
-    home: linesOf(plan.home ?? [])
+    home: linesOf((!isHeld && plan.home) || [])
       .map(linePath)
       .join(""),
     stops: stops.map(({ at, number }) => ({ ...place(at), isStart: number === 0 })),

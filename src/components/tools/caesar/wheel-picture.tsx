@@ -5,6 +5,7 @@ import type { AlphabetSize } from "@/src/lib/ciphers/caesar";
 import type { Bars } from "@/src/lib/ciphers/caesar-guess";
 import { spokeOf, wheelRadii } from "@/src/lib/ciphers/wheel";
 import { stylesFor } from "@/src/theme/look";
+import { OWN_LAYER } from "@/src/theme/tokens";
 import { useRotation } from "./use-turning";
 import { FixedFace, TurningFace } from "./wheel-faces";
 import { WheelLetters } from "./wheel-letters";
@@ -87,7 +88,7 @@ const useStyles = stylesFor((colors) => ({
     userSelect: "none",
   },
 
-  ring: { position: "absolute", inset: 0 },
+  ring: { position: "absolute", inset: 0, ...OWN_LAYER },
   caption: {
     fontSize: 11,
     lineHeight: 14,

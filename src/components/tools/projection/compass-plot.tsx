@@ -14,7 +14,7 @@ import { pointAt, type Point } from "@/src/lib/projection/plot-shapes";
 import { ringsOf, scaleAround, type Scale } from "@/src/lib/projection/scale";
 import { haptics } from "@/src/services/haptics";
 import { usePosition } from "@/src/services/location/position";
-import { space, systemTextScale } from "@/src/theme/tokens";
+import { OWN_LAYER, space, systemTextScale } from "@/src/theme/tokens";
 import { DragHandle } from "./drag-handle";
 import { PlotPicture, Rose } from "./plot-picture";
 import { useGlide } from "./use-glide";
@@ -124,7 +124,7 @@ function LivePicture({ projection, frame, scale, me }: LivePictureProps) {
 
 const styles = StyleSheet.create({
   plot: { alignItems: "center", userSelect: "none", marginVertical: -space.xs },
-  moving: { position: "absolute", left: 0, top: 0 },
+  moving: { position: "absolute", left: 0, top: 0, ...OWN_LAYER },
   left: { position: "absolute", left: 0, top: 0 },
   right: { position: "absolute", right: 0, top: 0 },
 });
