@@ -108,7 +108,9 @@ export async function readComponents(bytes: Uint8Array) {
     throw new FeedError("The address gave a web page, not a calendar.");
 
   const { found, take } = componentSorter();
-  await mapInSlices(piecesOf(bytes), (piece) => take(linesOf(piece)));
+  // Old Mac programs end lines with CR alone.
+  const withLineFeeds = bytes.includes(LF) ? bytes : bytes.map((byte) => (byte === CR ? LF : byte));
+  await mapInSlices(piecesOf(withLineFeeds), (piece) => take(linesOf(piece)));
   if (found.calendar === "absent") throw new FeedError("The address did not give an iCalendar feed.");
   if (found.calendar === "open") throw new FeedError("The calendar file was cut off before its end.");
   return found;

@@ -40,6 +40,9 @@ describe("a file", () => {
     ]);
   });
 
+  test("is read with CR alone for line ends", async () =>
+    expect(await read(feedOf(weekend).replaceAll("\r\n", "\r"))).toMatchObject([{ title: "Weekend" }]));
+
   test("keeps long folded text whole", async () => {
     const [event] = await list([...weekend, `DESCRIPTION:${"ääää\r\n ".repeat(4000)}`]);
     expect(event.description).toBe("ä".repeat(16_000));
