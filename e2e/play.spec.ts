@@ -149,6 +149,7 @@ test("denied location pauses play, which goes on when it is granted", async ({ p
   await addSample(page);
   await press(page, "Play", "Open Settings");
   await expect(page.getByText("Location is not allowed")).toBeVisible();
+  await expect(page.getByText("No location")).toBeVisible();
   await expectAccessible(page);
   await allowLocation(page);
   await expect(prompt(page)).toContainText("Saturday evening");

@@ -4,6 +4,9 @@ import { useMapChoice } from "@/src/features/map/map.store";
 import { courseBetween } from "@/src/lib/geo/sphere";
 import { at, fixAt, pass, rangesOf, showMap, zoneAt } from "./testing/show-map";
 
+jest.mock("@/src/services/location/location-access", () => ({
+  useLocationAccess: () => ({ status: "granted" }),
+}));
 jest.mock("@/src/services/location/heading", () => ({ useHeading: () => undefined }));
 
 const oak = zoneAt(1, "Old Oak", 50, 0);

@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { Icon, type IconName } from "@/src/components/ui/icon";
 import { formatDistance } from "@/src/lib/geo/format";
-import type { PositionFix } from "@/src/services/location/location.types";
+import { useLocationAccess } from "@/src/services/location/location-access";
+import type { LocationStatus, PositionFix } from "@/src/services/location/location.types";
 import { stylesFor } from "@/src/theme/look";
 import type { Palette } from "@/src/theme/palette";
 import { corner, space } from "@/src/theme/tokens";
@@ -21,8 +22,12 @@ function ageText(seconds: number) {
   return seconds < 3600 ? `${Math.floor(seconds / 60)} min` : `${Math.floor(seconds / 3600)} h`;
 }
 
-function readingOf({ position, staleSeconds, practice }: GpsChipProps): [string, IconName, keyof Palette] {
+function readingOf(
+  { position, staleSeconds, practice }: GpsChipProps,
+  access: LocationStatus,
+): [string, IconName, keyof Palette] {
   if (practice) return ["Practice walk", "footsteps", "accent"];
+  if (access === "denied" || access === "off") return ["No location", "close-circle-outline", "danger"];
   if (!position) return ["Waiting for GPS", "hourglass-outline", "warning"];
   if (staleSeconds !== undefined)
     return [`Last GPS fix ${ageText(staleSeconds)} ago`, "time-outline", "warning"];
@@ -35,7 +40,7 @@ function readingOf({ position, staleSeconds, practice }: GpsChipProps): [string,
 
 export function GpsChip(props: GpsChipProps) {
   const styles = useStyles();
-  const [text, icon, tone] = readingOf(props);
+  const [text, icon, tone] = readingOf(props, useLocationAccess().status);
   return (
     <View style={styles.chip}>
       <Icon name={icon} tone={tone} size={18} />

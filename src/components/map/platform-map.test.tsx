@@ -6,6 +6,9 @@ import { useHeading } from "@/src/services/location/heading";
 import { at, fixAt, pass, rangesOf, showMap, zoneAt } from "./testing/show-map";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
+jest.mock("@/src/services/location/location-access", () => ({
+  useLocationAccess: () => ({ status: "granted" }),
+}));
 jest.mock("@/src/services/location/heading", () => ({ useHeading: jest.fn() }));
 
 const android = Platform.OS === "android";
