@@ -30,4 +30,5 @@ const phone = (platform) => {
   };
 };
 
-module.exports = { testTimeout: 30_000, projects: [lib, phone("ios"), phone("android")] };
+// Jest would leave one core idle, which on a machine with two is half of it.
+module.exports = { maxWorkers: "100%", testTimeout: 30_000, projects: [lib, phone("ios"), phone("android")] };
