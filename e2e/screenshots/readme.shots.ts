@@ -23,12 +23,14 @@ test("play", async ({ page }) => {
     await standAt(page, fromStart(metres, bearing), 6);
     await page.waitForTimeout(300);
   }
+  await press(page, "Zoom out");
+  await page.mouse.move(0, 0);
   await shoot(page, "play");
 });
 
 const TOOL_LINKS = {
   projection: { from: "N 61° 29.850 E 023° 45.600", bearing: "52", distance: "187" },
-  caesar: { text: "Rpclu hssh, rbbzlu qbbylssh", shift: "19" },
+  caesar: { text: "Rpclu hssh, rbbzlu qbbylssh", shift: "-7" },
   gade: { answer: "1779", formula: "N ja° fd.kie E efg° hi.jee" },
 };
 

@@ -103,7 +103,7 @@ export function panelAfter(state: PlayState, { view, effects }: GameStep, cause?
 
   const inView = next.detailId === undefined ? next.list : undefined;
   const marked = [...new Set([...next.marked, ...changedLists(before, view)])].filter(
-    (list) => list !== inView,
+    (list) => list !== inView && view[LISTS[list]].length > 0,
   );
   if (marked.join() !== next.marked.join()) next.marked = marked;
 

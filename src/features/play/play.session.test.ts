@@ -170,6 +170,14 @@ test("a prompt vibrates in pocket mode, and a list that changed is marked until 
   expect(state().marked).toEqual([]);
 });
 
+test("a list that has emptied again loses its mark", async () => {
+  await open(`item("squirrel", zone("Oak", 100))`);
+  await walk(100);
+  expect(state().marked).toEqual(["items"]);
+  await walk(0);
+  expect(state().marked).toEqual([]);
+});
+
 test("a timer that asks again and again neither reopens its question nor wipes the draft", async () => {
   await open(`
     local input = Wherigo.ZInput { Cartridge = cart, InputType = "Text", Text = "Name?" }

@@ -47,6 +47,18 @@ describe("following", () => {
     expect(steering.camera.metresPerPx).toBeLessThan(0.4);
   });
 
+  it("closes in on the last metres to one of several zones, and widens again once it is entered", () => {
+    const targets = [target(1, -70, 0), target(2, 70, 0)];
+    const at = (steering, east, seen = targets) =>
+      steer(steering, sceneOf(seen, { player: metresFrom(TAMPERE, east, 0) }));
+    const wide = at(startSteering(sceneOf(targets)), -30);
+    const close = at(wide, -38);
+    expect(close.camera.metresPerPx).toBeLessThan(wide.camera.metresPerPx / 2);
+    expect(sees(at(close, -30).camera, targets[1].place)).toBe(false);
+    const arrived = at(close, -70, [{ ...targets[0], entered: true }, targets[1]]);
+    expect(sees(arrived.camera, targets[1].place)).toBe(true);
+  });
+
   it("keeps the user's scale until a zone opens out of sight", () => {
     const [here, far] = [target(1, 5, 0, { entered: true }), target(2, 1200, 0)];
     const zoomedIn = {

@@ -9,6 +9,7 @@ import {
   withinReach,
 } from "./map-framing";
 import type { Box, Camera } from "./map-plane";
+import { courseBetween } from "./sphere";
 
 export interface Target extends Spot {
   id: number;
@@ -33,8 +34,12 @@ export interface Steering {
   open: ReadonlySet<number>;
   /** The targets that opened last. Each is kept in sight until it is entered. */
   newest: ReadonlySet<number>;
+  /** The player is on the last metres to one target, which is then all that is framed. */
+  closingIn?: boolean;
 }
 
+/** From a zone's edge. Closing in ends farther out than it begins, so that jitter cannot toggle it. */
+const APPROACH_M = 25;
 const NOWHERE: Camera = { centre: { lat: 0, lon: 0 }, metresPerPx: WALKING_METRES_PER_PX };
 
 const spotsAt = (place: Coordinate | undefined): Spot[] => (place ? [{ place, radiusM: 0 }] : []);
@@ -57,6 +62,17 @@ function neededScale(player: Coordinate, { start, targets, sight }: Scene, newes
   return scaleToSee(player, [...spots, ...nearbySpots(player, awaited)], sight);
 }
 
+/** The one target that the player is about to reach, if no other is nearly as close. */
+function approached(player: Coordinate, { targets }: Scene, closingIn = false): Spot | undefined {
+  const reach = APPROACH_M * (closingIn ? 1.4 : 1);
+  const near = targets
+    .filter(({ open, entered }) => open && !entered)
+    .map((target) => ({ target, gapM: courseBetween(player, target.place).distanceM - target.radiusM }))
+    .filter(({ gapM }) => gapM <= 2 * APPROACH_M);
+  const [only] = near;
+  return only && near.length === 1 && only.gapM <= reach ? only.target : undefined;
+}
+
 /** Brings the steering up to date with a new fix, new targets or a new screen size. */
 export function steer(before: Steering, scene: Scene): Steering {
   const openIds = scene.targets.filter((target) => target.open).map(({ id }) => id);
@@ -69,10 +85,18 @@ export function steer(before: Steering, scene: Scene): Steering {
   if (!player) return before.scaleIsUsers ? after : { ...after, camera: overview(scene) ?? before.camera };
 
   const present = before.camera.metresPerPx;
-  const needed = neededScale(player, scene, newest);
+  const goal = opened.length === 0 ? approached(player, scene, before.closingIn) : undefined;
+  const needed = goal
+    ? scaleToSee(player, [goal, { place: player, radiusM: APPROACH_M }], scene.sight)
+    : neededScale(player, scene, newest);
   const scaleIsUsers = before.scaleIsUsers && !(opened.length > 0 && needed > present);
   const metresPerPx = scaleIsUsers ? present : steadyScale(present, needed);
-  return { ...after, scaleIsUsers, camera: { centre: { lat: player.lat, lon: player.lon }, metresPerPx } };
+  return {
+    ...after,
+    scaleIsUsers,
+    closingIn: !!goal,
+    camera: { centre: { lat: player.lat, lon: player.lon }, metresPerPx },
+  };
 }
 
 export const startSteering = (scene: Scene): Steering =>
