@@ -30,5 +30,10 @@ const phone = (platform) => {
   };
 };
 
-// Jest would leave one core idle, which on a machine with two is half of it.
-module.exports = { maxWorkers: "100%", testTimeout: 30_000, projects: [lib, phone("ios"), phone("android")] };
+module.exports = {
+  // Jest would leave one core idle, which on a machine with two is half of it.
+  maxWorkers: "100%",
+  // With a cold cache, the test that first opens a screen also waits for Babel.
+  testTimeout: 120_000,
+  projects: [lib, phone("ios"), phone("android")],
+};
