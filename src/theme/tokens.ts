@@ -10,9 +10,6 @@ export const TAB_BAR_HEIGHT = 58;
 export const MAX_CONTENT_WIDTH = 680;
 /** For what changes at every frame. Without it, a browser paints and composes the page round it again. */
 export const OWN_LAYER: object = Platform.OS === "web" ? { willChange: "transform" } : {};
-/** For a row of a long list that is not virtualised: a browser then skips it while it is out of sight. */
-export const SKIPPED_UNSEEN: object =
-  Platform.OS === "web" ? { contentVisibility: "auto", containIntrinsicHeight: "auto 48px" } : {};
 export const SPRING = { damping: 30, stiffness: 400, mass: 0.6 } as const;
 export const MONOSPACE = Platform.select({ ios: "Menlo", default: "monospace" });
 /** For SVG text, which a browser would otherwise set in a serif face. */

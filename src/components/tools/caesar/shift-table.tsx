@@ -10,7 +10,7 @@ import { forwardShift, previewer, shiftsOf, type CaesarRules, type Turn } from "
 import type { Bars } from "@/src/lib/ciphers/caesar-guess";
 import { stylesFor } from "@/src/theme/look";
 import { wash } from "@/src/theme/palette";
-import { corner, font, MONOSPACE, SKIPPED_UNSEEN, space } from "@/src/theme/tokens";
+import { corner, font, MONOSPACE, space } from "@/src/theme/tokens";
 
 const PREVIEW_LENGTH = 54;
 
@@ -98,7 +98,7 @@ const ShiftRow = memo(function ShiftRow({
 });
 
 const useStyles = stylesFor((colors) => ({
-  row: { flexDirection: "row", alignItems: "center", ...SKIPPED_UNSEEN },
+  row: { flexDirection: "row", alignItems: "center" },
   current: { backgroundColor: wash(colors.accent) },
   choice: {
     flex: 1,
