@@ -16,7 +16,15 @@ import { WheelStage } from "./wheel-stage";
 const SPOKEN_LENGTH = 200;
 
 /** The text, its result and the wheel: all that changes while the ring turns. */
-export function CaesarDesk({ caesar, bars }: { caesar: Caesar; bars: Bars }) {
+export function CaesarDesk({
+  caesar,
+  bars,
+  onHold,
+}: {
+  caesar: Caesar;
+  bars: Bars;
+  onHold(isHeld: boolean): void;
+}) {
   const { text, rules, turn, setTurn } = caesar;
   const { decoding } = turn;
   // The shift is stored when the finger lifts, so that turning redraws only this part.
@@ -32,6 +40,7 @@ export function CaesarDesk({ caesar, bars }: { caesar: Caesar; bars: Bars }) {
   function settle(settled: number) {
     setTurn({ shift: settled, decoding });
     setHeldShift(undefined);
+    onHold(false);
   }
 
   return (
@@ -57,7 +66,10 @@ export function CaesarDesk({ caesar, bars }: { caesar: Caesar; bars: Bars }) {
         decoding={decoding}
         lit={lit?.place}
         bars={bars}
-        onTurn={setHeldShift}
+        onTurn={(shift) => {
+          setHeldShift(shift);
+          onHold(true);
+        }}
         onSettle={settle}
         onRot13={() => {
           haptics.tap();

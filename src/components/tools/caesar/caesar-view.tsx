@@ -1,4 +1,4 @@
-import { Fragment, useDeferredValue, useRef } from "react";
+import { Fragment, useDeferredValue, useRef, useState } from "react";
 import { CoordinateResult } from "@/src/components/tools/coordinate-result";
 import { DistanceFromMe } from "@/src/components/tools/distance-from-me";
 import { ToolPage, type ToolPageHandle } from "@/src/components/tools/tool-page";
@@ -24,6 +24,7 @@ export function CaesarView() {
   const caesar = useCaesar();
   const { text, rules, turn, setTurn } = caesar;
   const page = useRef<ToolPageHandle>(null);
+  const [isHeld, setHeld] = useState(false);
 
   const guess = guessShift(text, rules);
   const bars = barsOf(guess, turn.decoding);
@@ -54,7 +55,7 @@ export function CaesarView() {
           title={`The link’s shift is not 1–${rules.alphabet - 1}, so the wheel is at 13`}
         />
       )}
-      <CaesarDesk caesar={caesar} bars={bars} />
+      <CaesarDesk caesar={caesar} bars={bars} onHold={setHeld} />
       <LikeliestReading text={text} rules={rules} guess={guess} turn={turn} onChoose={showOnWheel} />
       <CoordinatesInResult text={laggingText} shift={forwardShift(turn)} rules={rules} />
       <Group>
@@ -78,6 +79,7 @@ export function CaesarView() {
           bars={laggingBars}
           shift={turn.shift}
           decoding={turn.decoding}
+          isHeld={isHeld}
           onChoose={showOnWheel}
         />
       )}

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { AppText } from "@/src/components/ui/app-text";
 import { Group } from "@/src/components/ui/group";
 import { Icon } from "@/src/components/ui/icon";
@@ -20,10 +20,20 @@ interface ShiftTableProps {
   bars: Bars;
   shift: number;
   decoding: boolean;
+  /** A finger is turning the wheel. */
+  isHeld: boolean;
   onChoose(turn: Turn): void;
 }
 
-export function ShiftTable({ text, rules, bars, shift: current, decoding, onChoose }: ShiftTableProps) {
+export function ShiftTable({
+  text,
+  rules,
+  bars,
+  shift: current,
+  decoding,
+  isHeld,
+  onChoose,
+}: ShiftTableProps) {
   const preview = previewer(text, PREVIEW_LENGTH, rules);
   return (
     <Group
@@ -40,6 +50,7 @@ export function ShiftTable({ text, rules, bars, shift: current, decoding, onChoo
           percent={Math.round(20 * (bars.likeness[shift] ?? 0)) * 5}
           isLikeliest={shift === bars.likeliest}
           isCurrent={shift === current}
+          isHeld={isHeld}
           onChoose={onChoose}
         />
       ))}
@@ -47,7 +58,10 @@ export function ShiftTable({ text, rules, bars, shift: current, decoding, onChoo
   );
 }
 
-interface ShiftRowProps extends Pick<ShiftTableProps, "rules" | "shift" | "decoding" | "onChoose"> {
+interface ShiftRowProps extends Pick<
+  ShiftTableProps,
+  "rules" | "shift" | "decoding" | "isHeld" | "onChoose"
+> {
   preview: string;
   percent: number;
   isLikeliest: boolean;
@@ -62,12 +76,13 @@ const ShiftRow = memo(function ShiftRow({
   percent,
   isLikeliest,
   isCurrent,
+  isHeld,
   onChoose,
 }: ShiftRowProps) {
   const styles = useStyles();
   const notes = `${percent}% like language${isLikeliest ? ", likeliest" : ""}${isCurrent ? ", on the wheel" : ""}`;
   return (
-    <View style={[styles.row, isCurrent && styles.current]}>
+    <View style={[styles.row, isCurrent && styles.current, isHeld && styles.skippable]}>
       <Tappable
         aria-label={`Shift ${shift}—${preview}, ${notes}`}
         style={styles.choice}
@@ -97,8 +112,12 @@ const ShiftRow = memo(function ShiftRow({
   );
 });
 
+const onWeb = (style: object): object => (Platform.OS === "web" ? style : {});
+
 const useStyles = stylesFor((colors) => ({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", ...onWeb({ containIntrinsicHeight: "auto 44px" }) },
+  // A browser would paint the rows that are out of sight again at each notch of the wheel.
+  skippable: onWeb({ contentVisibility: "auto" }),
   current: { backgroundColor: wash(colors.accent) },
   choice: {
     flex: 1,
